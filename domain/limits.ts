@@ -15,6 +15,8 @@ export const limits = {
   daysAhead: 365,
   swipeBatchSize: 200,
   wishlistSize: 500,
+  /** A declined friend request can be sent again this long after it was made. */
+  daysBeforeAskingAgain: 30,
 } as const;
 
 export type Rate = { count: number; window: number };

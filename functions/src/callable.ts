@@ -14,6 +14,9 @@ export type Caller = { id: string; googlePicture: string | null };
 
 export type Callable = CallableFunction<unknown, unknown>;
 
+/** For the functions that load an area's places. */
+export const WITH_PLACES: CallableOptions = { memory: '512MiB' };
+
 /** Checks the caller and the input before `handle` runs, and keeps unexpected errors in the log. */
 export function callable<Name extends CallName>(
   name: Name,

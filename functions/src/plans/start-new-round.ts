@@ -1,0 +1,90 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { limits } from '@domain/limits';
+import { finishedWithoutMatch, type Plan } from '@domain/plan';
+import type { Person } from '@domain/profile';
+
+import { requireProfile } from '../accounts/require-profile';
+import { callable, WITH_PLACES, type Callable } from '../callable';
+import type { Context } from '../context';
+import { collections, docs, read, transact } from '../database';
+import { withoutBlocked } from '../friends/relations';
+import { refusal } from '../refusal';
+import { without } from '../without';
+import { readAsMember, readDeck } from './access';
+import { notifyInvited, storeInvites, type Invitation } from './invites';
+import { admit } from './membership';
+import { openPlan } from './open-plan';
+import { wallTimeOf } from './schedule';
+
+type Round = { previous: Plan; organizer: Person; earlierPlaceIds: string[] };
+
+async function openRound(
+  tx: Transaction,
+  { catalog, now }: Context,
+  { previous, organizer, earlierPlaceIds }: Round,
+): Promise<Invitation> {
+  const { title, centerLat, centerLng, locationLabel, radiusKm, activityTypes } = previous;
+  const scheduledAt = (previous.scheduledAt ?? 0) > now() ? previous.scheduledAt : null;
+  const choices = {
+    center: { lat: centerLat, lng: centerLng },
+    radiusKm,
+    activityTypes,
+    scheduledFor: wallTimeOf({ area: previous.area, scheduledAt }),
+  };
+  const built = await catalog.buildDeck(choices, earlierPlaceIds);
+  if (!built) throw refusal('outside-areas');
+  if (built.places.length === 0) throw refusal('no-new-places');
+
+  const others = without(previous.memberIds, [organizer.userId]);
+  const settings = {
+    title,
+    centerLat,
+    centerLng,
+    locationLabel,
+    radiusKm,
+    activityTypes,
+    area: built.area,
+    scheduledAt,
+    waitFor: Math.max(limits.members.min, previous.memberIds.length),
+    invitedIds: await withoutBlocked(tx, organizer.userId, others),
+  };
+  const deck = { planId: collections.plans().doc().id, places: built.places, earlierPlaceIds };
+  const plan = await openPlan(tx, { organizer, settings, deck }, now());
+
+  const invitation = { plan, from: organizer, userIds: plan.invitedIds };
+  storeInvites(tx, invitation, now());
+  tx.update(docs.plan(previous.id), { nextPlanId: plan.id });
+  return invitation;
+}
+
+export function startNewRound(context: Context): Callable {
+  return callable(
+    'startNewRound',
+    async ({ planId }, caller) => {
+      const invitation = await transact(async (tx): Promise<Invitation> => {
+        const previous = await readAsMember(tx, planId, caller.id);
+        const person = await requireProfile(tx, caller.id);
+        const [next] = previous.nextPlanId ? await read(tx, docs.plan(previous.nextPlanId)) : [];
+        if (next?.status === 'open') {
+          await admit(tx, next, person, context.now());
+          return { plan: next, from: person, userIds: [] };
+        }
+        if (previous.status === 'open' && !finishedWithoutMatch(previous)) {
+          throw refusal('plan-still-open');
+        }
+
+        const latest = next ?? previous;
+        const earlierPlaceIds = [
+          ...(await readDeck(tx, latest)).earlierPlaceIds,
+          ...latest.placeIds,
+        ];
+        return openRound(tx, context, { previous, organizer: person, earlierPlaceIds });
+      });
+
+      await notifyInvited(context.push, invitation);
+      return { planId: invitation.plan.id };
+    },
+    WITH_PLACES,
+  );
+}
