@@ -25,11 +25,26 @@ const phone = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/tests/acceptance/support/native-modules.ts'],
 });
 
+// Published only as ES modules, which Jest cannot load as they are.
+const esModules = [
+  '@rapideditor/country-coder',
+  'any-ascii',
+  'country-to-currency',
+  'geokdbush',
+  'kdbush',
+  'osm-pbf-parser-node',
+  'tinyqueue',
+];
+
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   moduleNameMapper: aliases,
+  transform: {
+    '\\.(m?js|tsx?)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${esModules.join('|')})/)`],
 };
 
 module.exports = { testTimeout: 90_000, projects: [node, phone('ios'), phone('android')] };

@@ -1,0 +1,39 @@
+import { localityReachKm, type GazetteerEntry, type Patch } from '@domain/area-format';
+import { COVERAGE_REACH_KM } from '@domain/coverage';
+import type { Point } from '@domain/geo';
+import { packHouses, roundedPoint } from '@domain/houses';
+
+import { finderOf } from '../geometry';
+import type { AreaSource, MappedName } from './source';
+
+type Findable = Omit<MappedName, 'kind'> & Pick<GazetteerEntry, 'kind'>;
+
+// Their borders are unknown, so a spot answers to each of the nearest few.
+const NEIGHBOURHOODS_PER_POINT = 2;
+
+/** Everything that search can find. A name outside the coverage could not centre a plan. */
+export function gazetteerOf({ names, venues }: AreaSource, coverage: Patch[]): GazetteerEntry[] {
+  const patchesNear = finderOf(coverage.map(([lat, lng]) => ({ lat, lng })));
+  const neighbourhoodsNear = finderOf(names.filter(({ kind }) => kind === 'neighbourhood'));
+  const townsNear = finderOf(names.filter(({ kind }) => kind === 'town'));
+
+  const localitiesAt = (point: Point): string[] =>
+    [
+      ...neighbourhoodsNear(point, localityReachKm.neighbourhood, NEIGHBOURHOODS_PER_POINT),
+      ...townsNear(point, localityReachKm.town, 1),
+    ].map(({ name }) => name);
+
+  const findable: Findable[] = [
+    ...names,
+    ...venues.map(({ name, lat, lng }) => ({ kind: 'venue' as const, name, lat, lng })),
+  ];
+  return findable
+    .filter((point) => patchesNear(point, COVERAGE_REACH_KM, 1).length > 0)
+    .map(({ kind, name, lat, lng, houses = [], course = [] }) => ({
+      kind,
+      name,
+      ...roundedPoint({ lat, lng }),
+      within: [...new Set([{ lat, lng }, ...course].flatMap(localitiesAt))],
+      ...(houses.length > 0 && { houses: packHouses(houses) }),
+    }));
+}
