@@ -1,0 +1,92 @@
+import { fold } from '@domain/fold';
+import { distanceKm, type Point } from '@domain/geo';
+import { streetAddress, unpackHouses, type House } from '@domain/houses';
+import type { Spot } from '@domain/place';
+
+import type { Area } from '../areas';
+import type { Gazetteer, Term } from './gazetteer';
+import { locationIn, type Location } from './locations';
+import { matchOf, roughTest, type Match } from './match';
+import { wordsOf, type QueryWord } from './query';
+
+const MAX_RESULTS = 8;
+/** Only this many of an area's best matches have their house numbers looked up. */
+const MAX_MATCHES = 24;
+/** A number that the map lacks is answered with a house at most this many numbers away. */
+const NEARBY_NUMBERS = 50;
+
+// A result's cost adds these to its name's misfit, and 1 for each doubling of its distance.
+const KIND_COST: Record<Spot['kind'], number> = {
+  area: 0,
+  town: 0,
+  neighbourhood: 0,
+  address: 0,
+  street: 1,
+  venue: 2,
+};
+const MISSING_NUMBER_COST = 3;
+
+type Result = Pick<Spot, 'kind' | 'label' | 'lat' | 'lng'> & { misfit: number };
+
+function costOf(result: Point & Pick<Spot, 'kind'>, misfit: number, from: Point): number {
+  return misfit + KIND_COST[result.kind] + Math.log2(1 + distanceKm(from, result));
+}
+
+function bareNumber({ number }: House): string {
+  return fold(number).replaceAll(' ', '');
+}
+
+function closestHouse(houses: House[], wanted: string): House | undefined {
+  const gapOf = ({ number }: House): number => Math.abs(parseInt(number) - parseInt(wanted));
+  const nearby = houses
+    .filter((house) => gapOf(house) <= NEARBY_NUMBERS)
+    .sort((one, other) => gapOf(one) - gapOf(other));
+  return nearby.find((house) => bareNumber(house) === wanted) ?? nearby[0];
+}
+
+/** With a house number, a street gives that house, or else one close to it, or else itself. */
+function resultOf(term: Term, { misfit, houseNumber }: Match, area: Area): Result {
+  if (houseNumber === null) return { ...term, misfit };
+  const house = closestHouse(term.houses ? unpackHouses(term.houses) : [], houseNumber);
+  if (!house) return { ...term, misfit: misfit + MISSING_NUMBER_COST };
+  return {
+    ...house,
+    kind: 'address',
+    label: streetAddress(term.label, house.number, area.countryCode),
+    misfit: bareNumber(house) === houseNumber ? misfit : misfit + MISSING_NUMBER_COST,
+  };
+}
+
+function cheapest<Item extends { cost: number }>(items: Item[], count: number): Item[] {
+  return items.sort((one, other) => one.cost - other.cost).slice(0, count);
+}
+
+function searchArea(
+  { area, terms }: Gazetteer,
+  words: QueryWord[],
+  from: Point,
+): { result: Result; area: Area; cost: number }[] {
+  const matches = terms.filter(roughTest(words)).flatMap((term) => {
+    const match = matchOf(words, term);
+    if (!match || (match.houseNumber !== null && term.kind !== 'street')) return [];
+    return { term, match, cost: costOf(term, match.misfit, from) };
+  });
+  return cheapest(matches, MAX_MATCHES).map(({ term, match }) => {
+    const result = resultOf(term, match, area);
+    return { result, area, cost: costOf(result, result.misfit, from) };
+  });
+}
+
+/** The best matches in all areas. Without `near`, distance counts from each area's centre. */
+export function searchAreas(
+  areas: Area[],
+  gazetteerOf: (area: Area) => Gazetteer,
+  query: string,
+  near: Point | null,
+): Location[] {
+  const words = wordsOf(query);
+  const found = areas.flatMap((area) => searchArea(gazetteerOf(area), words, near ?? area.center));
+  return cheapest(found, MAX_RESULTS).map(({ area, result }) =>
+    locationIn(gazetteerOf(area), result),
+  );
+}
