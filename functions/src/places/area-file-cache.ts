@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 
 import type { Area } from './areas';
 
-/** Of unzipped JSON, for each kind of file. `catalogOptions` declares the memory that this takes. */
+/** Of unzipped JSON, for each kind of file. `WITH_PLACES` declares the memory that this takes. */
 const MAX_BYTES = 40 * 1024 * 1024;
 
 /**

@@ -18,9 +18,6 @@ import { prepareGazetteer } from './search/gazetteer';
 import { centerOf, locationAt, type Location } from './search/locations';
 import { searchAreas } from './search/search';
 
-/** For every function that calls the catalog, which keeps the areas in use in memory. */
-export const catalogOptions = { memory: '512MiB' } as const;
-
 export type BuiltDeck = {
   area: AreaInfo;
   places: Place[];

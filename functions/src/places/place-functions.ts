@@ -3,9 +3,9 @@ import type { HttpsFunction } from 'firebase-functions/v2/https';
 import type { DeckChoices, PlaceCount } from '@domain/calls';
 import { hoursStatusAt } from '@domain/hours';
 
-import { callable, type Callable } from '../callable';
+import { callable, WITH_PLACES, type Callable } from '../callable';
 import { refusal } from '../refusal';
-import { catalogOptions, type Catalog } from './catalog';
+import type { Catalog } from './catalog';
 import { placePhoto } from './place-photo';
 import { lookUpPlace } from './stored-places';
 
@@ -35,18 +35,14 @@ export function placeFunctions(catalog: Catalog): PlaceFunctions {
     searchLocations: callable(
       'searchLocations',
       ({ query, near }) => catalog.search(query, near),
-      catalogOptions,
+      WITH_PLACES,
     ),
     describePosition: callable(
       'describePosition',
       (point) => Promise.resolve(catalog.describe(point)),
-      catalogOptions,
+      WITH_PLACES,
     ),
-    countPlaces: callable(
-      'countPlaces',
-      (choices) => countPlaces(catalog, choices),
-      catalogOptions,
-    ),
+    countPlaces: callable('countPlaces', (choices) => countPlaces(catalog, choices), WITH_PLACES),
     getPlace: callable(
       'getPlace',
       async ({ areaId, placeId }) => {
@@ -54,7 +50,7 @@ export function placeFunctions(catalog: Catalog): PlaceFunctions {
         if (!answer) throw refusal('place-not-found');
         return answer;
       },
-      catalogOptions,
+      WITH_PLACES,
     ),
     placePhoto: placePhoto(catalog),
   };
