@@ -20,6 +20,8 @@ export function recordSwipe({ now }: Context): Callable {
         ...likedIds.map((placeId) => docs.tally(planId, placeId)),
       );
       if (!plan || !log) throw refusal('not-a-member');
+      // The reply to this batch was lost. It was saved, even if the plan has ended since.
+      if (operations.every(({ id }) => log.operationIds.includes(id))) return { result: 'saved' };
       if (plan.status !== 'open') return { result: 'ended' };
 
       const likes = new Map(likedIds.map((id, index) => [id, tallies[index]?.likerIds ?? []]));
