@@ -29,8 +29,6 @@ export const friendshipsOf = (person) =>
 export const invitesOf = (person) =>
   readList(person, 'planInvites', where('toUserId', '==', person.userId));
 
-export const readPlan = (person, plan) => readDoc(person, `plans/${plan.id}`);
-
 export const readDeck = (person, plan) => readDoc(person, `planPlaces/${plan.id}`);
 
 export const readMember = (person, plan, member) =>
