@@ -1,0 +1,29 @@
+import { Geist_400Regular } from '@expo-google-fonts/geist/400Regular';
+import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
+import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
+import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
+import type { TextStyle } from 'react-native';
+
+export const fontFiles = { Geist_400Regular, Geist_500Medium, Geist_600SemiBold, Geist_700Bold };
+
+const regular = 'Geist_400Regular';
+const medium = 'Geist_500Medium';
+const semibold = 'Geist_600SemiBold';
+const bold = 'Geist_700Bold';
+
+export const textStyles = {
+  hero: { fontFamily: bold, fontSize: 38, lineHeight: 44, letterSpacing: -0.8 },
+  code: { fontFamily: semibold, fontSize: 32, lineHeight: 40, letterSpacing: 6 },
+  display: { fontFamily: semibold, fontSize: 30, lineHeight: 36, letterSpacing: -0.4 },
+  title: { fontFamily: semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  section: { fontFamily: semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  strong: { fontFamily: semibold, fontSize: 16, lineHeight: 23 },
+  body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
+  label: { fontFamily: medium, fontSize: 15, lineHeight: 20 },
+  detail: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
+  pill: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
+  fine: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: medium, fontSize: 11 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;
