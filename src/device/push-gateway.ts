@@ -1,0 +1,100 @@
+import * as Notifications from 'expo-notifications';
+
+import { destinationSchema, type Destination, type Message, type Reminder } from './messages';
+import { permissionOf, type Permission } from './permission';
+
+export type PushGateway = {
+  permission: () => Promise<Permission>;
+  /** Prepares this phone for notifications, asking permission if the system still allows that. */
+  register: () => Promise<Permission>;
+  /** Hears a tap on a match or its reminder, also the tap that launched the app. */
+  onMatch: (listener: (planId: string) => void) => () => void;
+  /** The same, for every other notification. */
+  onOtherTap: (listener: (destination: Destination) => void) => () => void;
+  show: (message: Message) => Promise<void>;
+  /** Replaces every reminder that is scheduled. */
+  setReminders: (reminders: Reminder[]) => Promise<void>;
+  dismissAll: () => Promise<void>;
+};
+
+const CHANNEL_ID = 'plans';
+
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+// Android shows neither the permission prompt nor a heads-up until a channel exists.
+async function ensureChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Plans and friends',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+async function schedule(
+  message: Message,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await ensureChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: message.id,
+    content: { title: message.title, body: message.body, data: message.opens, sound: true },
+    trigger,
+  });
+}
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  for (const reminder of reminders) {
+    const type = Notifications.SchedulableTriggerInputTypes.DATE;
+    await schedule(reminder, { type, date: reminder.at, channelId: CHANNEL_ID });
+  }
+}
+
+/** `handle` says whether the tap was its own. A handled tap is cleared, so it is heard once. */
+function onTap(handle: (destination: Destination) => boolean): () => void {
+  function hear(response: Notifications.NotificationResponse | null): void {
+    const { data: destination } = destinationSchema.safeParse(
+      response?.notification.request.content.data,
+    );
+    if (destination && handle(destination)) Notifications.clearLastNotificationResponse();
+  }
+  hear(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(hear);
+  return () => subscription.remove();
+}
+
+// Replacements take turns, or an earlier one could bring back what a later one cancelled.
+let lastReplacement = Promise.resolve();
+
+export const pushGateway: PushGateway = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+  register: async () => {
+    await ensureChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
+  },
+  onMatch: (listener) =>
+    onTap((destination) => {
+      if (destination.screen === 'match') listener(destination.planId);
+      return destination.screen === 'match';
+    }),
+  onOtherTap: (listener) =>
+    onTap((destination) => {
+      if (destination.screen !== 'match') listener(destination);
+      return destination.screen !== 'match';
+    }),
+  show: (message) => schedule(message, { channelId: CHANNEL_ID }),
+  setReminders: (reminders) => {
+    const replace = (): Promise<void> => replaceReminders(reminders);
+    lastReplacement = lastReplacement.then(replace, replace);
+    return lastReplacement;
+  },
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};
