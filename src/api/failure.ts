@@ -51,3 +51,7 @@ export class Failure extends Error {
 export function explain(error: unknown): string {
   return error instanceof Failure ? error.message : 'Something went wrong. Try again.';
 }
+
+export function reasonOf(error: unknown): FailureReason | null {
+  return error instanceof Failure ? error.reason : null;
+}

@@ -1,0 +1,17 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { reasonOf } from './failure';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // 'always' makes work fail at once when offline, where the default would pause it unseen.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: (failures, error) => failures === 0 && reasonOf(error) === 'unreachable',
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
