@@ -111,6 +111,10 @@ service cloud.firestore {
       allow get: if isMemberOf(planId);
     }
 
+    match /places/{placeId} {
+      allow get: if request.auth != null;
+    }
+
     match /swipes/{logId} {
       allow get: if isUser(resource.data.userId);
     }
