@@ -22,9 +22,23 @@ export function Canvas({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+type BoxProps = {
+  x?: number;
+  y?: number;
+  width: number;
+  height: number;
+  rx?: number;
+  fill: string;
+};
+
+/** A rectangle. react-native-svg's types deprecate `x` and `y` on every element, `Rect` included. */
+export function Box({ x = 0, y = 0, ...shape }: BoxProps): ReactElement {
+  return <Rect transform={`translate(${x} ${y})`} {...shape} />;
+}
+
 /** Paints the canvas from side to side, from `top` to its bottom edge. */
 export function Ground({ colour, top = -200 }: { colour: string; top?: number }): ReactElement {
-  return <Rect x={-300} y={top} width={600} height={200 - top} fill={colour} />;
+  return <Box x={-300} y={top} width={600} height={200 - top} fill={colour} />;
 }
 
 export type Placement = { x?: number; y?: number; scale?: number; turn?: number; flip?: boolean };

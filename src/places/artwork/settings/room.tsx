@@ -1,7 +1,7 @@
 import { createElement, type ReactElement, type ReactNode } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
-import { At, Bars, Ground } from '../canvas';
+import { At, Bars, Box, Ground } from '../canvas';
 import { paint, type Colourway } from '../colours';
 import { pick } from '../pick';
 import { Bunting, Pendants, StringLights } from '../props/overhead';
@@ -22,9 +22,8 @@ export function Room({ seed, colours, children }: Props): ReactElement {
       <Ground colour={colours.ground} />
       <Path d={pick(seed, 'wall', [DISC, ARCH, RAYS, SCALLOPS])} fill={colours.glow} />
       <Ground colour={colours.deep} top={82} />
-      <Rect x={-300} y={82} width={600} height={48} fill={paint.sheen} />
-      <Bars d="M-300 171H300" colour={paint.shade} width={58} bar={6} gap={18} />
-      <Rect x={-300} y={138} width={600} height={4} fill={paint.shade} />
+      <Bars d="M-300 171H300" colour={paint.shade} width={58} bar={18} gap={6} />
+      <Box x={-300} y={134} width={600} height={8} fill={colours.glow} />
       {children}
     </At>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path } from 'react-native-svg';
 
-import { Stroke, type SceneProps } from '../../canvas';
+import { Box, Stroke, type SceneProps } from '../../canvas';
 import { dayColours, paint } from '../../colours';
 import { Sparkles, Steam } from '../../props/flourishes';
 import { Counter } from '../../settings/room';
@@ -16,7 +16,7 @@ export function Cloche({ seed }: SceneProps): ReactElement {
       <Path d="M-100 78a100 102 0 0 1 200 0z" fill={paint.white} />
       <Path d="M20-22a100 102 0 0 1 80 100H62Q64 10 20-22z" fill={paint.faintShade} />
       <Stroke d="M-76 46Q-68 12-38-2" colour={paint.cream} width={7} />
-      <Rect x={-108} y={72} width={216} height={12} rx={6} fill={colours.accent} />
+      <Box x={-108} y={72} width={216} height={12} rx={6} fill={colours.accent} />
       <Steam y={-62} />
       <Sparkles x={96} y={-28} />
     </Counter>
