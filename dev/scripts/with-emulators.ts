@@ -3,9 +3,11 @@ import { buildSync } from 'esbuild';
 import { spawnSync } from 'node:child_process';
 import { quote } from 'shell-quote';
 
+import { buildDemoTown } from '../demo-town/build-town';
 import { devFunctionsBuild, emulatorFlags } from './emulator-setup';
 import { localEnvironment } from './local-environment';
 
+buildDemoTown();
 buildSync(devFunctionsBuild);
 
 const { status, error } = spawnSync(
