@@ -1,3 +1,4 @@
+import { doc, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { disconnect, signInClient } from '../../dev/emulators/client';
@@ -22,4 +23,8 @@ export async function newPerson(name, claims = {}) {
   const person = await signedIn(newLogin(name, claims));
   await person.call('createProfile', { displayName: name, useGooglePicture: true });
   return person;
+}
+
+export function editProfile(person, changes) {
+  return updateDoc(doc(person.backend.db, `users/${person.userId}`), changes);
 }

@@ -36,3 +36,6 @@ export const readMember = (person, plan, member) =>
 
 export const readSwipes = async (person, plan) =>
   (await readDoc(person, `swipes/${plan.id}_${person.userId}`)).entries;
+
+export const plansOf = (person) =>
+  readList(person, 'plans', where('memberIds', 'array-contains', person.userId));
