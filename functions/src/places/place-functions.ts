@@ -5,9 +5,10 @@ import { hoursStatusAt } from '@domain/hours';
 
 import { callable, WITH_PLACES, type Callable } from '../callable';
 import { refusal } from '../refusal';
+import type { Trigger } from '../trigger';
 import type { Catalog } from './catalog';
 import { placePhoto } from './place-photo';
-import { lookUpPlace } from './stored-places';
+import { lookUpPlace, onPlaceSaved } from './stored-places';
 
 type PlaceFunctions = {
   listAreas: Callable;
@@ -16,6 +17,7 @@ type PlaceFunctions = {
   countPlaces: Callable;
   getPlace: Callable;
   placePhoto: HttpsFunction;
+  onPlaceSaved: Trigger;
 };
 
 async function countPlaces(catalog: Catalog, choices: DeckChoices): Promise<PlaceCount> {
@@ -53,5 +55,6 @@ export function placeFunctions(catalog: Catalog): PlaceFunctions {
       WITH_PLACES,
     ),
     placePhoto: placePhoto(catalog),
+    onPlaceSaved: onPlaceSaved(catalog),
   };
 }

@@ -1,10 +1,13 @@
 import { getFirestore } from 'firebase-admin/firestore';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
 
 import { venueSchema } from '@domain/area-format';
 import type { CallAnswer } from '@domain/calls';
 
+import { WITH_PLACES } from '../callable';
+import type { Trigger } from '../trigger';
 import { areaFactsSchema } from './area-info';
 import type { Catalog } from './catalog';
 
@@ -29,4 +32,14 @@ export async function lookUpPlace(
   const answer = await catalog.currentCard(listing);
   if (!isDeepStrictEqual(listing, kept)) await copy.set({ ...answer.place, listing });
   return answer;
+}
+
+/** Keeps a copy of a place that someone saves without ever opening it. */
+export function onPlaceSaved(catalog: Catalog): Trigger {
+  return onDocumentCreated(
+    { document: 'users/{userId}/wishlist/{placeId}', memory: WITH_PLACES.memory },
+    async ({ data, params }) => {
+      await lookUpPlace(catalog, String(data?.get('area.id')), params.placeId);
+    },
+  );
 }
