@@ -62,13 +62,15 @@ export const gazetteerEntrySchema = pointSchema.extend({
   name: z.string(),
   /** The neighbourhoods and towns that it lies in or runs through. */
   within: z.array(z.string()),
+  /** For a neighbourhood or town whose name reaches less far than is usual for its kind. */
+  reachKm: z.number().optional(),
   /** A street's house numbers, as `packHouses` writes them. */
   houses: z.string().optional(),
 });
 export type GazetteerEntry = z.infer<typeof gazetteerEntrySchema>;
 
 /** Neighbourhoods and towns are mapped as points. This is how far each name is taken to reach. */
-export const localityReachKm = { neighbourhood: 2, town: 12 } as const;
+export const localityReachKm = { neighbourhood: 2, town: 15 } as const;
 
 export function placeIdOf({ providerId }: Pick<Venue, 'providerId'>): string {
   return providerId.replace('/', '-');

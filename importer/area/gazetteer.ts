@@ -9,7 +9,7 @@ import type { AreaSource, MappedName } from './source';
 type Findable = Omit<MappedName, 'kind'> & Pick<GazetteerEntry, 'kind'>;
 
 // Their borders are unknown, so a spot answers to each of the nearest few.
-const NEIGHBOURHOODS_PER_POINT = 2;
+const LOCALITIES_PER_POINT = 2;
 
 /** Everything that search can find. A name outside the coverage could not centre a plan. */
 export function gazetteerOf({ names, venues }: AreaSource, coverage: Patch[]): GazetteerEntry[] {
@@ -19,8 +19,8 @@ export function gazetteerOf({ names, venues }: AreaSource, coverage: Patch[]): G
 
   const localitiesAt = (point: Point): string[] =>
     [
-      ...neighbourhoodsNear(point, localityReachKm.neighbourhood, NEIGHBOURHOODS_PER_POINT),
-      ...townsNear(point, localityReachKm.town, 1),
+      ...neighbourhoodsNear(point, localityReachKm.neighbourhood, LOCALITIES_PER_POINT),
+      ...townsNear(point, localityReachKm.town, LOCALITIES_PER_POINT),
     ].map(({ name }) => name);
 
   const findable: Findable[] = [
@@ -29,10 +29,11 @@ export function gazetteerOf({ names, venues }: AreaSource, coverage: Patch[]): G
   ];
   return findable
     .filter((point) => patchesNear(point, COVERAGE_REACH_KM, 1).length > 0)
-    .map(({ kind, name, lat, lng, houses = [], course = [] }) => ({
+    .map(({ kind, name, lat, lng, reachKm, houses = [], course = [] }) => ({
       kind,
       name,
       ...roundedPoint({ lat, lng }),
+      reachKm,
       within: [...new Set([{ lat, lng }, ...course].flatMap(localitiesAt))],
       ...(houses.length > 0 && { houses: packHouses(houses) }),
     }));

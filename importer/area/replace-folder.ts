@@ -1,5 +1,5 @@
-import { existsSync, renameSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { existsSync, renameSync, rmSync } from 'node:fs';
+import { mkdir, mkdtemp, readdir } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
 import { areaFiles, photoFileSchema } from '@domain/area-format';
@@ -39,6 +39,13 @@ export async function replaceAreaFolder<Result>(
   await refuseOtherFiles(folder);
   await mkdir(dirname(folder), { recursive: true });
   const staging = await mkdtemp(join(dirname(folder), '.importing-'));
+  const tidyUp = (): void => rmSync(staging, { recursive: true, force: true });
+  const onCtrlC = (): void => {
+    tidyUp();
+    process.kill(process.pid, 'SIGINT');
+  };
+
+  process.once('SIGINT', onCtrlC);
   try {
     const fresh = join(staging, 'fresh');
     await mkdir(fresh);
@@ -46,6 +53,7 @@ export async function replaceAreaFolder<Result>(
     swap(fresh, folder, join(staging, 'retired'));
     return result;
   } finally {
-    await rm(staging, { recursive: true, force: true });
+    process.off('SIGINT', onCtrlC);
+    tidyUp();
   }
 }

@@ -12,6 +12,7 @@ export type MappedVenue = Omit<
 export type MappedName = Point & {
   kind: 'town' | 'neighbourhood' | 'street';
   name: string;
+  reachKm?: number;
   houses?: House[];
   /** Points along a street, which tell the neighbourhoods that it runs through. */
   course?: Point[];

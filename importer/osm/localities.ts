@@ -11,19 +11,31 @@ import { textOf } from './tags';
 
 type Locality = MappedName & { kind: keyof typeof localityReachKm };
 
-const KINDS = new Map<string | undefined, Locality['kind']>([
-  ['city', 'town'],
-  ['town', 'town'],
-  ['village', 'town'],
-  ['borough', 'neighbourhood'],
-  ['suburb', 'neighbourhood'],
-  ['quarter', 'neighbourhood'],
-  ['neighbourhood', 'neighbourhood'],
-  ['hamlet', 'neighbourhood'],
+type Size = Pick<Locality, 'kind' | 'reachKm'>;
+
+const PEOPLE_PER_SQUARE_KM = 1000;
+
+const SIZES = new Map<string | undefined, Size>([
+  ['city', { kind: 'town' }],
+  ['town', { kind: 'town', reachKm: 3 }],
+  ['village', { kind: 'town', reachKm: 1.5 }],
+  ['borough', { kind: 'neighbourhood' }],
+  ['suburb', { kind: 'neighbourhood' }],
+  ['quarter', { kind: 'neighbourhood' }],
+  ['neighbourhood', { kind: 'neighbourhood' }],
+  ['hamlet', { kind: 'neighbourhood', reachKm: 1 }],
 ]);
 
 export function isLocality(tags: Tags): boolean {
-  return KINDS.has(tags.place);
+  return SIZES.has(tags.place);
+}
+
+/** Mappers call some small towns cities, so a town's population says more where it is given. */
+function sizeOf({ place, population = '' }: Tags): Size | undefined {
+  const size = SIZES.get(place);
+  if (size?.kind !== 'town' || !/^\d{4,}$/.test(population)) return size;
+  const radiusKm = Math.ceil(Math.sqrt(Number(population) / PEOPLE_PER_SQUARE_KM / Math.PI));
+  return { kind: 'town', reachKm: Math.min(radiusKm, localityReachKm.town) };
 }
 
 /** One that is mapped as a point and as an outline counts once. */
@@ -35,9 +47,9 @@ function withoutTwins(namesakes: Locality[]): Locality[] {
 
 export function localitiesOf(features: MapFeature[]): MappedName[] {
   const localities = features.flatMap(({ tags, points }) => {
-    const kind = KINDS.get(tags.place);
-    const name = kind && textOf(tags, 'name');
-    return name && points.length > 0 ? { kind, name, ...meanPoint(points) } : [];
+    const size = sizeOf(tags);
+    const name = size && textOf(tags, 'name');
+    return name && points.length > 0 ? { ...size, name, ...meanPoint(points) } : [];
   });
   const namesakes = groupBy(localities, ({ kind, name }) => `${kind} ${fold(name)}`);
   return [...namesakes.values()].flatMap(withoutTwins);

@@ -14,11 +14,14 @@ export type Site = MapFeature & VenueKind & { name: string; middle: Point; spanK
 export type SkipReason = 'no name' | 'disused' | 'private' | 'no position' | 'mapped twice';
 
 const SAME_PLACE_WITHIN_KM = 0.05;
+// Hours that are only `closed`, or only a comment that says so.
+const SHUT_FOR_NOW =
+  /^(24\/7 )?(closed|off)( "[^"]*")?$|^"(temporarily |permanently )?closed( until further notice)?"$/i;
 const TYPE_ORDER = ['node', 'way', 'relation'];
 
 function isDisused(tags: Tags): boolean {
   const isFlagged = ['disused', 'abandoned', 'closed'].some((key) => tags[key] === 'yes');
-  return isFlagged || /^(closed|off)$/i.test(tags.opening_hours ?? '');
+  return isFlagged || SHUT_FOR_NOW.test(tags.opening_hours ?? '');
 }
 
 function siteOf(feature: MapFeature, kind: VenueKind): Site | SkipReason {

@@ -102,11 +102,12 @@ const FINER_KINDS: [category: Category, key: string, value: string, kind: string
   ['sports', 'sport', 'tennis', 'Tennis club'],
 ];
 
-const KEYS = [...new Set(ROWS.map(([key]) => key))];
+const VALUES = new Set<string | undefined>(ROWS.map(([, value]) => value));
+const KEYS = new Set(ROWS.map(([key]) => key));
 
 export function venueKindOf(tags: Tags): VenueKind | null {
-  // Most features have none of the keys, and this spares them the table.
-  if (!KEYS.some((key) => key in tags)) return null;
+  // Spares nearly every feature the walk through the table.
+  if (!Object.keys(tags).some((key) => KEYS.has(key) && VALUES.has(tags[key]))) return null;
   const row = ROWS.find(([key, value]) => tags[key] === value);
   if (!row) return null;
 
