@@ -31,6 +31,11 @@ export function readAreas(dataFolders: string[]): Area[] {
     .map(readArea);
 }
 
+export function countryOf({ countryCode }: Area): string {
+  if (countryCode === null) return '';
+  return new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? '';
+}
+
 /** Of the areas that cover a point, the one that knows its surroundings best. */
 export function areaAt(areas: Area[], point: Point): Area | undefined {
   return areas

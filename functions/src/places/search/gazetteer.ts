@@ -4,25 +4,27 @@ import { gazetteerEntrySchema, localityReachKm, type GazetteerEntry } from '@dom
 import { fold } from '@domain/fold';
 import { distanceKm, type Point } from '@domain/geo';
 
-import type { Area } from '../areas';
+import { countryOf, type Area } from '../areas';
 import type { Wording } from './match';
 
-export type Term = Point &
-  Wording & { kind: GazetteerEntry['kind'] | 'area'; label: string; houses: string | undefined };
+type Entry = Omit<GazetteerEntry, 'kind'> & { kind: GazetteerEntry['kind'] | 'area' };
+
+export type Term = Omit<Entry, 'name' | 'within'> & Wording & { label: string };
 
 /** An area's names, ready to be scanned. */
 export type Gazetteer = { area: Area; terms: Term[]; localities: Term[] };
 
 export function prepareGazetteer(json: unknown, area: Area): Gazetteer {
   const areaName = fold(area.name);
-  const itself = { ...area.center, kind: 'area' as const, name: area.name, within: [] };
-  const terms = [
-    { ...itself, houses: undefined },
+  const region = fold(`${area.name} ${countryOf(area)}`);
+  const entries: Entry[] = [
+    { ...area.center, kind: 'area', name: area.name, within: [] },
     ...z.array(gazetteerEntrySchema).parse(json),
-  ].map(({ kind, name: label, lat, lng, within, houses }): Term => {
+  ];
+  const terms = entries.map(({ kind, name: label, lat, lng, within, reachKm, houses }) => {
     const name = fold(label);
-    const all = ['', name, fold(within.join(' ')), areaName, ''].join(' ');
-    return { kind, label, lat, lng, houses, name, all };
+    const all = ['', name, fold(within.join(' ')), region, ''].join(' ');
+    return { kind, label, lat, lng, reachKm, houses, name, all };
   });
   return {
     area,
@@ -32,7 +34,7 @@ export function prepareGazetteer(json: unknown, area: Area): Gazetteer {
   };
 }
 
-/** The name of the nearest neighbourhood or town, if one is near enough. */
+/** The neighbourhood or town with the best claim to a point: a city's outweighs a village's. */
 export function localityAt(
   { localities }: Gazetteer,
   kind: keyof typeof localityReachKm,
@@ -40,7 +42,10 @@ export function localityAt(
 ): string | undefined {
   return localities
     .filter((locality) => locality.kind === kind)
-    .map((locality) => ({ label: locality.label, km: distanceKm(point, locality) }))
-    .filter(({ km }) => km <= localityReachKm[kind])
-    .sort((one, other) => one.km - other.km)[0]?.label;
+    .map(({ label, lat, lng, reachKm = localityReachKm[kind] }) => ({
+      label,
+      shareOfReach: distanceKm(point, { lat, lng }) / reachKm,
+    }))
+    .filter(({ shareOfReach }) => shareOfReach <= 1)
+    .sort((one, other) => one.shareOfReach - other.shareOfReach)[0]?.label;
 }

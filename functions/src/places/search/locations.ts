@@ -1,16 +1,11 @@
 import type { Point } from '@domain/geo';
 import type { Spot } from '@domain/place';
 
-import type { Area } from '../areas';
+import { countryOf, type Area } from '../areas';
 import { localityAt, type Gazetteer } from './gazetteer';
 
 /** A spot whose area is still in the server's own form. */
 export type Location = Omit<Spot, 'area'> & { area: Area };
-
-function countryOf({ countryCode }: Area): string {
-  if (countryCode === null) return '';
-  return new Intl.DisplayNames('en', { type: 'region' }).of(countryCode) ?? '';
-}
 
 export function centerOf(area: Area): Location {
   return { ...area.center, kind: 'area', label: area.name, detail: countryOf(area), area };

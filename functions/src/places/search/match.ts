@@ -14,7 +14,7 @@ export type Match = {
   houseNumber: string | null;
 };
 
-const MISFIT = { nameLeftUntyped: 3, unfinishedWord: 1, otherOrder: 1, surroundings: 1 };
+const MISFIT = { nameLeftUntyped: 3, unfinishedWord: 1, otherOrder: 1, wordNotInName: 1.5 };
 const POSTCODE = /^\d{4,}$/;
 
 /** A cheap test that rules out nearly every name before `matchOf` looks closely. */
@@ -22,7 +22,7 @@ export function roughTest(words: QueryWord[]): (wording: Wording) => boolean {
   // Folded words are letters and digits, with nothing that a pattern would read as syntax.
   const patternOf = ({ text, spellings }: QueryWord): RegExp =>
     new RegExp(` ${text}| (?:${spellings.join('|')}) `);
-  const required = words.filter((word) => !word.mayBeHouseNumber).map(patternOf);
+  const required = words.filter((word) => word.otherwise === 'surroundings').map(patternOf);
   const any = words.map(patternOf);
 
   if (required.length === 0) return ({ all }) => any.some((pattern) => pattern.test(all));
@@ -44,32 +44,68 @@ function pair(words: QueryWord[], targets: string[]): Map<QueryWord, number> {
   return positions;
 }
 
-export function matchOf(words: QueryWord[], { name, all }: Wording): Match | null {
+/** Whether the words name what lies around. Only the one being typed may be unfinished. */
+function areSurroundings(
+  placeWords: QueryWord[],
+  last: QueryWord | undefined,
+  around: string,
+): boolean {
+  return placeWords.every(
+    (word) =>
+      word.spellings.some((spelling) => around.includes(` ${spelling} `)) ||
+      (word === last && around.includes(` ${word.text}`)),
+  );
+}
+
+/** Leaves out a number that belongs to a neighbourhood's name, as in "24 de Enero". */
+function houseNumberWords(others: QueryWord[], around: string): QueryWord[] {
+  const isPhrase = (one?: QueryWord, next?: QueryWord): boolean =>
+    one !== undefined && next !== undefined && around.includes(` ${one.text} ${next.text} `);
+  return others.filter(
+    (word, index) =>
+      word.otherwise === 'house number' &&
+      !isPhrase(others[index - 1], word) &&
+      !isPhrase(word, others[index + 1]),
+  );
+}
+
+function nameMisfit(words: QueryWord[], positions: Map<QueryWord, number>, name: string): number {
   const nameWords = name.split(' ');
-  const positions = pair(words, nameWords);
-  if (positions.size === 0) return null;
-
-  const others = words.filter((word) => !positions.has(word));
-  const placeWords = others.filter((word) => !word.mayBeHouseNumber);
-  const surroundings = all.slice(name.length + 1).split(' ');
-  if (pair(placeWords, surroundings).size < placeWords.length) return null;
-
   const typed = words.flatMap((word) => {
     const target = nameWords[positions.get(word) ?? -1];
     return target === undefined ? [] : { target, isWhole: word.spellings.includes(target) };
   });
   const phrase = typed.map(({ target }) => target).join(' ');
-  const numberParts = others
-    .filter((word) => word.mayBeHouseNumber)
-    .map(({ text }) => text)
-    .filter((text, index) => index === 0 || !POSTCODE.test(text));
+  return (
+    MISFIT.nameLeftUntyped * (1 - phrase.length / name.length) +
+    (typed.every(({ isWhole }) => isWhole) ? 0 : MISFIT.unfinishedWord) +
+    (name.includes(phrase) ? 0 : MISFIT.otherOrder)
+  );
+}
 
+export function matchOf(words: QueryWord[], { name, all }: Wording): Match | null {
+  const positions = pair(words, name.split(' '));
+  const inName = words.map((word) => positions.has(word));
+  const others = words.filter((word) => !positions.has(word));
+  const hasOnlyFillers = [...positions.keys()].every(({ otherwise }) => otherwise === 'filler');
+  if (positions.size === 0 || (hasOnlyFillers && others.length > 0)) return null;
+
+  const placeWords = others.filter(({ otherwise }) => otherwise === 'surroundings');
+  const around = all.slice(name.length + 1);
+  if (!areSurroundings(placeWords, words.at(-1), around)) return null;
+
+  // A house number stands before the name or after it: "w 4 st" is not 4 Water Street.
+  const numberWords = houseNumberWords(others, around);
+  const amidName = words.slice(inName.indexOf(true), inName.lastIndexOf(true));
+  if (numberWords.some((word) => amidName.includes(word))) return null;
+
+  const houseNumber = numberWords
+    .map(({ text }) => text)
+    .filter((text, index) => index === 0 || !POSTCODE.test(text))
+    .join('');
+  const extraWords = others.length - numberWords.length;
   return {
-    misfit:
-      MISFIT.nameLeftUntyped * (1 - phrase.length / name.length) +
-      (typed.every(({ isWhole }) => isWhole) ? 0 : MISFIT.unfinishedWord) +
-      (name.includes(phrase) ? 0 : MISFIT.otherOrder) +
-      MISFIT.surroundings * placeWords.length,
-    houseNumber: numberParts.join('') || null,
+    misfit: nameMisfit(words, positions, name) + MISFIT.wordNotInName * extraWords,
+    houseNumber: houseNumber || null,
   };
 }

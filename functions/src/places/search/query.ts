@@ -22,6 +22,7 @@ const SPELLINGS = [
   'doctor docteur dr',
   'general gral',
   'coronel cnel',
+  'prospekt prt',
   'first 1st',
   'second 2nd',
   'third 3rd',
@@ -34,23 +35,40 @@ const SPELLINGS = [
   'tenth 10th',
 ].map((row) => row.split(' '));
 
-const NUMBER = /^\d/;
-const NUMBER_SUFFIX = /^(bis|ter|[a-z]|[a-z]\d+)$/;
+/** Words for "street", "number" and "the" that people add to a name that the map has without. */
+const FILLERS = ['calle', 'ulitsa', 'ul', 'no', 'nro', 'numero', 'dom', 'd', 'the'];
+
+const HOUSE_NUMBER = /^\d(?!\d*(st|nd|rd|th)$)/;
+const HOUSE_SUFFIX = /^(bis|ter|[a-z]\d*|lit[a-z]{1,2})$/;
+// Russian shortens a word by a hyphen in its middle: "пр-т".
+const SHORTENING_HYPHEN = /(?<=\p{sc=Cyrillic})-(?=\p{sc=Cyrillic}(?!\p{L}))/gu;
 
 export type QueryWord = {
   text: string;
   /** The word itself, and the others that it stands for. */
   spellings: string[];
-  /** Either half of "12 bis". */
-  mayBeHouseNumber: boolean;
+  /** What it is taken for when a name lacks it. Either half of "12 bis" is a house number. */
+  otherwise: 'house number' | 'filler' | 'surroundings';
 };
 
+function spellingsOf(text: string): string[] {
+  const ordinals = /^\d+$/.test(text) ? ['st', 'nd', 'rd', 'th'].map((end) => text + end) : [];
+  const own = [text, ...ordinals];
+  const rows = SPELLINGS.filter((row) => own.some((spelling) => row.includes(spelling)));
+  return [...new Set([...own, ...rows.flat()])];
+}
+
+function roleOf(text: string, before: QueryWord | undefined): QueryWord['otherwise'] {
+  if (HOUSE_NUMBER.test(text)) return 'house number';
+  if (HOUSE_SUFFIX.test(text) && before?.otherwise === 'house number') return 'house number';
+  return FILLERS.includes(text) ? 'filler' : 'surroundings';
+}
+
 export function wordsOf(query: string): QueryWord[] {
-  const texts = fold(query).split(' ').filter(Boolean);
-  return texts.map((text, index) => ({
-    text,
-    spellings: [...new Set([text, ...SPELLINGS.filter((row) => row.includes(text)).flat()])],
-    mayBeHouseNumber:
-      NUMBER.test(text) || (NUMBER_SUFFIX.test(text) && NUMBER.test(texts[index - 1] ?? '')),
-  }));
+  const texts = fold(query.replace(SHORTENING_HYPHEN, '')).split(' ').filter(Boolean);
+  const words: QueryWord[] = [];
+  for (const text of texts) {
+    words.push({ text, spellings: spellingsOf(text), otherwise: roleOf(text, words.at(-1)) });
+  }
+  return words;
 }

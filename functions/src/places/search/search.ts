@@ -6,7 +6,7 @@ import type { Spot } from '@domain/place';
 import type { Area } from '../areas';
 import type { Gazetteer, Term } from './gazetteer';
 import { locationIn, type Location } from './locations';
-import { matchOf, roughTest, type Match } from './match';
+import { matchOf, roughTest } from './match';
 import { wordsOf, type QueryWord } from './query';
 
 const MAX_RESULTS = 8;
@@ -24,9 +24,16 @@ const KIND_COST: Record<Spot['kind'], number> = {
   street: 1,
   venue: 2,
 };
-const MISSING_NUMBER_COST = 3;
+const GUESS_COST = 3;
 
-type Result = Pick<Spot, 'kind' | 'label' | 'lat' | 'lng'> & { misfit: number };
+// Results with one label are one spot when this close. Two areas can crop one street differently.
+const TWINS_WITHIN_KM = { sameArea: 0.1, twoAreas: 1 };
+
+type Result = Pick<Spot, 'kind' | 'label' | 'lat' | 'lng'> & {
+  /** The query has a house number, and this is not that house. */
+  isGuess: boolean;
+};
+type Ranked = Result & { area: Area; cost: number };
 
 function costOf(result: Point & Pick<Spot, 'kind'>, misfit: number, from: Point): number {
   return misfit + KIND_COST[result.kind] + Math.log2(1 + distanceKm(from, result));
@@ -41,19 +48,19 @@ function closestHouse(houses: House[], wanted: string): House | undefined {
   const nearby = houses
     .filter((house) => gapOf(house) <= NEARBY_NUMBERS)
     .sort((one, other) => gapOf(one) - gapOf(other));
-  return nearby.find((house) => bareNumber(house) === wanted) ?? nearby[0];
+  return houses.find((house) => bareNumber(house) === wanted) ?? nearby[0];
 }
 
 /** With a house number, a street gives that house, or else one close to it, or else itself. */
-function resultOf(term: Term, { misfit, houseNumber }: Match, area: Area): Result {
-  if (houseNumber === null) return { ...term, misfit };
+function resultOf(term: Term, houseNumber: string | null, area: Area): Result {
+  if (houseNumber === null) return { ...term, isGuess: false };
   const house = closestHouse(term.houses ? unpackHouses(term.houses) : [], houseNumber);
-  if (!house) return { ...term, misfit: misfit + MISSING_NUMBER_COST };
+  if (!house) return { ...term, isGuess: true };
   return {
     ...house,
     kind: 'address',
     label: streetAddress(term.label, house.number, area.countryCode),
-    misfit: bareNumber(house) === houseNumber ? misfit : misfit + MISSING_NUMBER_COST,
+    isGuess: bareNumber(house) !== houseNumber,
   };
 }
 
@@ -61,20 +68,22 @@ function cheapest<Item extends { cost: number }>(items: Item[], count: number): 
   return items.sort((one, other) => one.cost - other.cost).slice(0, count);
 }
 
-function searchArea(
-  { area, terms }: Gazetteer,
-  words: QueryWord[],
-  from: Point,
-): { result: Result; area: Area; cost: number }[] {
+function searchArea({ area, terms }: Gazetteer, words: QueryWord[], from: Point): Ranked[] {
   const matches = terms.filter(roughTest(words)).flatMap((term) => {
     const match = matchOf(words, term);
     if (!match || (match.houseNumber !== null && term.kind !== 'street')) return [];
     return { term, match, cost: costOf(term, match.misfit, from) };
   });
   return cheapest(matches, MAX_MATCHES).map(({ term, match }) => {
-    const result = resultOf(term, match, area);
-    return { result, area, cost: costOf(result, result.misfit, from) };
+    const result = resultOf(term, match.houseNumber, area);
+    const cost = costOf(result, match.misfit, from) + (result.isGuess ? GUESS_COST : 0);
+    return { ...result, area, cost };
   });
+}
+
+function isSameSpot(one: Ranked, other: Ranked): boolean {
+  const withinKm = TWINS_WITHIN_KM[one.area === other.area ? 'sameArea' : 'twoAreas'];
+  return one.label === other.label && distanceKm(one, other) <= withinKm;
 }
 
 /** The best matches in all areas. Without `near`, distance counts from each area's centre. */
@@ -86,7 +95,17 @@ export function searchAreas(
 ): Location[] {
   const words = wordsOf(query);
   const found = areas.flatMap((area) => searchArea(gazetteerOf(area), words, near ?? area.center));
-  return cheapest(found, MAX_RESULTS).map(({ area, result }) =>
-    locationIn(gazetteerOf(area), result),
-  );
+
+  // A pasted address can go on to a state or a county, which no gazetteer holds.
+  const parts = query.split(',');
+  if (found.length === 0 && parts.length > 2) {
+    return searchAreas(areas, gazetteerOf, parts.slice(0, 2).join(), near);
+  }
+
+  const ranked = cheapest(found, MAX_MATCHES);
+  return ranked
+    .filter((result) => !result.isGuess || ranked[0]?.isGuess)
+    .filter((result) => ranked.find((other) => isSameSpot(result, other)) === result)
+    .slice(0, MAX_RESULTS)
+    .map((result) => locationIn(gazetteerOf(result.area), result));
 }
