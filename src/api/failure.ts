@@ -1,3 +1,4 @@
+import { ExplainedError } from '@/components/explain';
 import { limits, rates } from '@domain/limits';
 import type { RefusalReason } from '@domain/refusals';
 
@@ -37,19 +38,14 @@ export const failureWords: Record<FailureReason, string> = {
   'reminded-recently': 'They were reminded less than an hour ago.',
 };
 
-/** The one error that the API layer throws. Its message is fit for a screen. */
-export class Failure extends Error {
+/** The one error that the API layer throws. */
+export class Failure extends ExplainedError {
   readonly reason: FailureReason;
 
   constructor(reason: FailureReason, cause?: unknown) {
     super(failureWords[reason], { cause });
     this.reason = reason;
   }
-}
-
-/** Words for any error, so that no raw one reaches a screen. */
-export function explain(error: unknown): string {
-  return error instanceof Failure ? error.message : 'Something went wrong. Try again.';
 }
 
 export function reasonOf(error: unknown): FailureReason | null {

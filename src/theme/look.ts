@@ -1,4 +1,4 @@
-import { useWindowDimensions, type StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useScheme } from './appearance';
 import { colorSets, type Colors } from './colors';
@@ -12,7 +12,10 @@ export function useColors(): Colors {
 export function defineLook<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const byScheme = { light: build(colorSets.light), dark: build(colorSets.dark) };
+  const byScheme = {
+    light: StyleSheet.create(build(colorSets.light)),
+    dark: StyleSheet.create(build(colorSets.dark)),
+  };
   return function useLook() {
     return byScheme[useScheme()];
   };

@@ -27,3 +27,16 @@ export const textStyles = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+const LARGEST_FONT_SIZE = 40;
+
+/** The system's text size enlarges small text most, since headings are large already. */
+export function largestScale(variant: TextVariant): number {
+  return LARGEST_FONT_SIZE / textStyles[variant].fontSize;
+}
+
+/** The cap for buttons and bars, which stay on screen while the page scrolls. */
+export const CONTROL_SCALE = 1.6;
+
+/** The cap on the deck, which cannot scroll. A card's details screen has no such cap. */
+export const DECK_SCALE = 1.25;

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { ColorName } from '@/theme/colors';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+
+type Props = { icon: IconName; text: string; color?: ColorName; centered?: boolean };
+
+/** One fact about the thing on screen. */
+export function Fact({ icon, text }: Pick<Props, 'icon' | 'text'>): ReactNode {
+  return (
+    <Row gap="md">
+      <Icon name={icon} color="secondary" />
+      <AppText>{text}</AppText>
+    </Row>
+  );
+}
+
+/** A small remark under a control. */
+export function Remark({ icon, text, color = 'secondary', centered }: Props): ReactNode {
+  return (
+    <Row centered={centered}>
+      <Icon name={icon} size="sm" color={color} />
+      <AppText variant="detail" color={color}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
