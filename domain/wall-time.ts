@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY } from './durations';
+import { DAY, MINUTE } from './durations';
 
 /** What a calendar and a clock on the wall show, with no zone: `2027-01-15T19:30`. */
 export const wallTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
@@ -27,6 +27,10 @@ export function clockOf(wallTime: WallTime): string {
 
 export function withClock(wallTime: WallTime, clock: string): WallTime {
   return `${dayOf(wallTime)}T${clock}`;
+}
+
+export function plusMinutes(wallTime: WallTime, minutes: number): WallTime {
+  return utcAsWallTime(wallTimeAsUtc(wallTime) + minutes * MINUTE);
 }
 
 export function plusDays(wallTime: WallTime, days: number): WallTime {
