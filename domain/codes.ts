@@ -18,10 +18,13 @@ export function codeLink(kind: CodeKind, code: string): string {
   return linkStarts[kind] + code;
 }
 
+export function codeInLink(kind: CodeKind, text: string): string | undefined {
+  return new RegExp(`${linkStarts[kind]}([a-z0-9]+)`, 'i').exec(text)?.[1]?.toUpperCase();
+}
+
 /** Reads a code as people type it, or out of the link in a pasted message. */
-export function tidyCode(kind: CodeKind, text: string): string {
-  const inLink = new RegExp(`${linkStarts[kind]}([a-z0-9]+)`, 'i').exec(text)?.[1];
-  return (inLink ?? text).replace(/[\s\p{P}]/gu, '').toUpperCase();
+function tidyCode(kind: CodeKind, text: string): string {
+  return codeInLink(kind, text) ?? text.replace(/[\s\p{P}\p{Cf}]/gu, '').toUpperCase();
 }
 
 function codeSchema(kind: CodeKind): z.ZodString {

@@ -38,16 +38,23 @@ export function listedPlansFeed(reader: Reader, now: number): Feed<Plan[]> {
   );
 }
 
-/** Matched and closed plans, newest first. */
-export function readPastPage(reader: Reader, after: Plan | null): Promise<Plan[]> {
-  const ended = query(
+/** A page of matched and closed plans, newest first. */
+function pastPage(reader: Reader): Query {
+  return query(
     ownPlans(reader),
     where('endedAt', '>', 0),
     orderBy('endedAt', 'desc'),
     orderBy(documentId(), 'desc'),
     limit(PAST_PAGE_SIZE),
   );
-  return readList(after ? query(ended, startAfter(after.endedAt, after.id)) : ended, planSchema);
+}
+
+export function recentPastFeed(reader: Reader): Feed<Plan[]> {
+  return listFeed('past-plans', pastPage(reader), planSchema);
+}
+
+export function readOlderPlans(reader: Reader, after: Plan): Promise<Plan[]> {
+  return readList(query(pastPage(reader), startAfter(after.endedAt, after.id)), planSchema);
 }
 
 /** Gives `null` for a deleted plan and for one that the reader is not in: the rules refuse both. */

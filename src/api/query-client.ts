@@ -9,6 +9,8 @@ export function createQueryClient(): QueryClient {
       queries: {
         networkMode: 'always',
         refetchOnReconnect: true,
+        // What should outlive a screen is in the phone's saved data.
+        gcTime: 0,
         retry: (failures, error) => failures === 0 && reasonOf(error) === 'unreachable',
       },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -10,7 +10,8 @@ export function unseenRevealsFeed({ backend, userId }: Reader): Feed<Reveal[]> {
   return listFeed('unseen-reveals', query(reveals, where('seen', '==', false)), revealSchema);
 }
 
-export function markRevealSeen({ backend, userId }: Reader, planId: string): Promise<void> {
+/** A write that fails leaves the reveal in the feed above, whose listener then writes it again. */
+export function markRevealSeen({ backend, userId }: Reader, planId: string): void {
   const reveal: Reveal = { planId, seen: true };
-  return setDoc(doc(backend.db, 'users', userId, 'reveals', planId), reveal);
+  setDoc(doc(backend.db, 'users', userId, 'reveals', planId), reveal).catch(() => undefined);
 }

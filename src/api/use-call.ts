@@ -11,6 +11,7 @@ import type { CallAnswer, CallInput, CallName } from '@domain/calls';
 
 import { useBackend } from './account';
 import { call } from './call';
+import type { Listening } from './use-feed';
 
 export type Action<Name extends CallName> = UseMutationResult<
   CallAnswer<Name>,
@@ -40,7 +41,6 @@ export function useAction<Name extends CallName>(
 type LookupOptions = {
   /** Goes on showing the last answer while the next one loads. */
   keepLast?: boolean;
-  staleTime?: number;
 };
 
 /**
@@ -50,14 +50,20 @@ type LookupOptions = {
 export function useLookup<Name extends CallName>(
   name: Name,
   input: CallInput<Name> | null,
-  { keepLast = false, staleTime = 0 }: LookupOptions = {},
+  { keepLast = false }: LookupOptions = {},
 ): UseQueryResult<CallAnswer<Name>> {
   const backend = useBackend();
   return useQuery({
     queryKey: [name, input],
     queryFn: input ? () => call(backend, name, input) : skipToken,
     placeholderData: keepLast && input ? keepPreviousData : undefined,
-    staleTime,
-    gcTime: staleTime,
   });
+}
+
+/** A query's failure in the same terms as a feed's. */
+export function listeningOf(query: {
+  isError: boolean;
+  refetch: () => Promise<unknown>;
+}): Listening {
+  return { failed: query.isError, retry: () => void query.refetch() };
 }

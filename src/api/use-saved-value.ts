@@ -16,7 +16,6 @@ export function useSavedValue<Value>(
     queryKey,
     queryFn: skipToken,
     initialData: () => saved.read(key, schema),
-    gcTime: 0,
   });
 
   function set(value: Value): void {

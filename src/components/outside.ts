@@ -18,3 +18,9 @@ export function useShare(): (message: string) => void {
     share(message).catch(() => showToast("The share sheet didn't open. Try again."));
   };
 }
+
+export function writeEmail(address: string, subject: string): void {
+  Linking.openURL(`mailto:${address}?subject=${encodeURIComponent(subject)}`).catch(() =>
+    showToast(`No mail app opened. Write to ${address}.`),
+  );
+}

@@ -35,7 +35,7 @@ export function PageFrame({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-bottom}
-      style={[styles.fill, { backgroundColor: colors[ground] }]}
+      style={[styles.frame, { backgroundColor: colors[ground] }]}
     >
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
         <TextScaleCap value={CONTROL_SCALE}>
@@ -62,6 +62,7 @@ export function Page({ children, ...frame }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   header: { gap: space.md, paddingHorizontal: space.page, paddingVertical: space.sm },
   content: {

@@ -1,16 +1,19 @@
 import * as Notifications from 'expo-notifications';
 
-import { destinationSchema, type Destination, type Message, type Reminder } from './messages';
+import {
+  destinationSchema,
+  tapListeners,
+  type Destination,
+  type Message,
+  type Reminder,
+  type TapListeners,
+} from './messages';
 import { permissionOf, type Permission } from './permission';
 
-export type PushGateway = {
+export type PushGateway = TapListeners & {
   permission: () => Promise<Permission>;
   /** Prepares this phone for notifications, asking permission if the system still allows that. */
   register: () => Promise<Permission>;
-  /** Hears a tap on a match or its reminder, also the tap that launched the app. */
-  onMatch: (listener: (planId: string) => void) => () => void;
-  /** The same, for every other notification. */
-  onOtherTap: (listener: (destination: Destination) => void) => () => void;
   show: (message: Message) => Promise<void>;
   /** Replaces every reminder that is scheduled. */
   setReminders: (reminders: Reminder[]) => Promise<void>;
@@ -58,7 +61,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
   }
 }
 
-/** `handle` says whether the tap was its own. A handled tap is cleared, so it is heard once. */
+/** A handled tap is cleared, so that it is heard once. */
 function onTap(handle: (destination: Destination) => boolean): () => void {
   function hear(response: Notifications.NotificationResponse | null): void {
     const { data: destination } = destinationSchema.safeParse(
@@ -80,16 +83,7 @@ export const pushGateway: PushGateway = {
     await ensureChannel();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
-  onMatch: (listener) =>
-    onTap((destination) => {
-      if (destination.screen === 'match') listener(destination.planId);
-      return destination.screen === 'match';
-    }),
-  onOtherTap: (listener) =>
-    onTap((destination) => {
-      if (destination.screen !== 'match') listener(destination);
-      return destination.screen !== 'match';
-    }),
+  ...tapListeners(onTap),
   show: (message) => schedule(message, { channelId: CHANNEL_ID }),
   setReminders: (reminders) => {
     const replace = (): Promise<void> => replaceReminders(reminders);

@@ -11,6 +11,5 @@ export function useFormats(): Formats {
     queryFn: formats,
     initialData: formats,
     refetchOnMount: false,
-    gcTime: Infinity,
   }).data;
 }

@@ -10,7 +10,7 @@ import { useFormats } from '@/device/use-formats';
 import { sizes } from '@/theme/measures';
 import type { AreaInfo } from '@domain/place';
 
-import { websiteLink } from './contact-links';
+import { websiteLink } from './links';
 import { dateWithYearWords } from './time-words';
 
 export function creditWords({ credit, dataDate }: AreaInfo, formats: Formats): string {

@@ -1,6 +1,3 @@
-import { Platform } from 'react-native';
-
-import { openOutside } from '@/components/outside';
 import type { Point } from '@domain/geo';
 
 /** Opens on any phone or computer, so it suits a shared message. */
@@ -8,10 +5,18 @@ export function mapsLink({ lat, lng }: Point): string {
   return `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;
 }
 
-export function showRouteTo(point: Point): void {
-  openOutside(
-    Platform.OS === 'ios'
-      ? `https://maps.apple.com/?daddr=${point.lat},${point.lng}`
-      : mapsLink(point),
-  );
+// Anyone can edit the map that places come from, so its text never chooses which app opens.
+
+export function websiteLink(website: string | null): string | null {
+  return website && /^https?:\/\/\S+$/i.test(website) ? website : null;
+}
+
+/** "osteria.example.com" */
+export function websiteName(link: string): string {
+  return link.replace(/^https?:\/\/(www\.)?/i, '').replace(/[/?#].*$/, '');
+}
+
+export function phoneLink(phone: string | null): string | null {
+  const digits = phone?.split(/[;,]/)[0]?.replace(/[^\d+]/g, '');
+  return digits ? `tel:${digits}` : null;
 }

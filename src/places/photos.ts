@@ -1,9 +1,11 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useBackend } from '@/api/account';
 import type { Backend } from '@/api/backend';
 import type { Place } from '@domain/place';
+
+const CARDS_AHEAD = 4;
 
 export type Photo = { uri: string; blurhash: string | undefined };
 
@@ -18,11 +20,17 @@ export function usePhotos(place: Place): Photo[] {
   return photosOf(place, useBackend());
 }
 
-/** Fetches these places' photos into the cache, so that their cards arrive whole. */
-export function usePhotosAhead(places: Place[]): void {
+/** Fetches the photos of the first few of these places, so that their cards arrive whole. */
+export function usePhotosAhead(coming: Place[]): void {
   const backend = useBackend();
+  const requested = useRef(new Set<string>());
+
   useEffect(() => {
-    const uris = places.flatMap((place) => photosOf(place, backend)).map((photo) => photo.uri);
-    if (uris.length > 0) void Image.prefetch(uris);
-  }, [places, backend]);
+    for (const { uri } of coming
+      .slice(0, CARDS_AHEAD)
+      .flatMap((place) => photosOf(place, backend))) {
+      if (!requested.current.has(uri)) void Image.prefetch(uri);
+      requested.current.add(uri);
+    }
+  }, [coming, backend]);
 }

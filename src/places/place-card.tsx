@@ -12,7 +12,7 @@ import { sizes, space } from '@/theme/measures';
 
 import { CardFrame } from './card-frame';
 import { HeartButton, type Heart } from './heart-button';
-import { showRouteTo } from './links';
+import { showRouteTo } from './show-route';
 import { PhotoCarousel } from './photo-carousel';
 import { HoursLine, PlaceFacts, type PlaceProps } from './place-facts';
 import { featureWords, placeSentence } from './place-words';

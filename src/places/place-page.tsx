@@ -13,10 +13,10 @@ import { useRoom } from '@/theme/look';
 import { sizes } from '@/theme/measures';
 
 import { CardFrame } from './card-frame';
-import { phoneLink, websiteLink, websiteName } from './contact-links';
+import { phoneLink, websiteLink, websiteName } from './links';
 import { DataCredit } from './data-credit';
 import { HeartButton, type Heart } from './heart-button';
-import { showRouteTo } from './links';
+import { showRouteTo } from './show-route';
 import { PhotoCarousel } from './photo-carousel';
 import { HoursLine, PlaceFacts, type PlaceProps } from './place-facts';
 import { featureWords } from './place-words';

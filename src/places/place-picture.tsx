@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { corners, sizes } from '@/theme/measures';
 import type { Place } from '@domain/place';
 
 import { PlaceArtwork } from './artwork/place-artwork';
@@ -27,21 +26,3 @@ export function PlacePicture({ place, index = 0 }: { place: Place; index?: numbe
     />
   );
 }
-
-/** A small square frame for a picture in a list. */
-export function Thumbnail({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View aria-hidden style={styles.thumbnail}>
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  thumbnail: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    borderRadius: corners.button,
-    overflow: 'hidden',
-  },
-});

@@ -19,6 +19,8 @@ export const sizes = {
   border: 1.5,
   banner: 128,
   picture: 280,
+  smallFan: 120,
+  largeFan: 170,
   qrCode: 200,
   /** Below this height, screens drop what is only nice to have. */
   shortScreen: 640,
