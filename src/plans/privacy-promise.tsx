@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { Remark } from '@/components/icon-line';
+
+export function PrivacyPromise(): ReactNode {
+  return <Remark centered icon="lock" text="Your swipes are never shown to anyone." />;
+}
