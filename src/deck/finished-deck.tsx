@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useAccount } from '@/api/account';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import type { IconName } from '@/components/icon';
+import { Page } from '@/components/page';
+import { RoundButton } from '@/components/round-button';
+import { TopBar } from '@/components/top-bar';
+import { useAnnouncement } from '@/components/use-announcement';
+import { counted } from '@/components/wording';
+import { NewRoundButton } from '@/plans/new-round-button';
+import { waitingOnCount } from '@/plans/plan-words';
+import type { PlanProps } from '@/plans/with-plan';
+import { useSwipeQueue } from '@/swipes/swipe-queue-provider';
+import { finishedWithoutMatch, type Plan } from '@domain/plan';
+import type { Swipe } from '@domain/swipes';
+
+import { DeckFootnote } from './deck-footnote';
+import { Stragglers } from './stragglers';
+
+function outlook(plan: Plan, userId: string): { icon: IconName; title: string; detail: string } {
+  const waitingOn = waitingOnCount(plan, userId);
+  if (waitingOn > 0) {
+    return {
+      icon: 'check',
+      title: `You're done — waiting on ${counted(waitingOn, 'friend')}.`,
+      detail: "You'll see the match as soon as you all like the same place.",
+    };
+  }
+  if (finishedWithoutMatch(plan)) {
+    return {
+      icon: 'repeat',
+      title: 'No match this time',
+      detail:
+        'Everyone has finished. One changed mind can still make a match, and a new round brings new places.',
+    };
+  }
+  return {
+    icon: 'upload-cloud',
+    title: "You're done",
+    detail: 'Your last swipes are on their way.',
+  };
+}
+
+type Props = PlanProps & { swipes: Swipe[]; onLookAgain: () => void };
+
+export function FinishedDeck({ plan, swipes, onLookAgain }: Props): ReactNode {
+  const { userId } = useAccount();
+  const queue = useSwipeQueue();
+  const words = outlook(plan, userId);
+  const noMatch = finishedWithoutMatch(plan);
+  const hasPasses = swipes.some((swipe) => !swipe.liked);
+  // After a second look, the deck's last card is no longer the last thing swiped.
+  const undoable = swipes.some((swipe) => swipe.secondLook) ? undefined : swipes.at(-1);
+  useAnnouncement(words.title);
+
+  const undoButton = undoable && (
+    <RoundButton
+      label="Undo"
+      icon="rotate-ccw"
+      color="secondary"
+      feeling="choice"
+      onPress={() => queue.add(plan.id, undoable.placeId, 'undo')}
+    />
+  );
+
+  return (
+    <Page
+      header={<TopBar title={plan.title} trailing={undoButton} />}
+      footer={
+        <>
+          {plan.memberIds.length < plan.waitFor && (
+            <Button
+              icon="user-plus"
+              label="Invite friends"
+              onPress={() => router.navigate(`/plans/${plan.id}/invite`)}
+            />
+          )}
+          {hasPasses && (
+            <Button
+              kind={noMatch ? 'filled' : 'outlined'}
+              label="Look again at my passes"
+              onPress={onLookAgain}
+            />
+          )}
+          {noMatch && <NewRoundButton plan={plan} kind={hasPasses ? 'outlined' : 'filled'} />}
+          <DeckFootnote planId={plan.id} />
+        </>
+      }
+    >
+      <EmptyState {...words} />
+      <Stragglers plan={plan} />
+    </Page>
+  );
+}
