@@ -1,0 +1,4 @@
+module.exports = require('../entry-config').appConfig({
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../../assets/icon.png' },
+});

@@ -1,0 +1,1 @@
+export { PastScreen as default } from '@/plans/past/past-screen';

@@ -1,0 +1,1 @@
+export { CreatePlanScreen as default } from '@/plans/create/create-plan-screen';

@@ -1,0 +1,1 @@
+export { SavedPlaceScreen as default } from '@/wishlist/saved-place-screen';
