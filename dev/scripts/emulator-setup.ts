@@ -13,5 +13,10 @@ export const devFunctionsBuild: BuildOptions = {
 };
 
 export function emulatorFlags(configFile = 'firebase.dev.json'): string[] {
-  return ['--config', configFile, '--project', PROJECT_ID, '--only', 'auth,firestore,functions'];
+  return [
+    `--config=${configFile}`,
+    `--project=${PROJECT_ID}`,
+    '--only=auth,firestore,functions',
+    '--log-verbosity=QUIET',
+  ];
 }

@@ -12,7 +12,7 @@ buildSync(devFunctionsBuild);
 
 const { status, error } = spawnSync(
   'firebase',
-  ['emulators:exec', ...emulatorFlags(), '--log-verbosity', 'QUIET', quote(process.argv.slice(2))],
+  ['emulators:exec', ...emulatorFlags(), quote(process.argv.slice(2))],
   { stdio: 'inherit', env: { ...process.env, ...localEnvironment } },
 );
 if (error) console.error('Could not run `firebase`. The README lists what to install first.');
