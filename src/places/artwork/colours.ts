@@ -43,19 +43,22 @@ export type Colourway = {
   trim: string;
 };
 
-const byDay: Options<Colourway> = [
-  { ground: '#D2603F', glow: '#E07E5B', deep: '#8A3727', accent: '#1F6F6B', trim: '#F6C453' },
+const golden: Options<Colourway> = [
+  { ground: '#F09E62', glow: '#F6B984', deep: '#A44F30', accent: '#34598A', trim: '#3F9483' },
   { ground: '#E5A836', glow: '#F0C25F', deep: '#9A5526', accent: '#2E5E8C', trim: '#D9503C' },
+];
+
+const notGolden: Options<Colourway> = [
   { ground: '#2B8880', glow: '#46A197', deep: '#195553', accent: '#EC6E50', trim: '#F6C453' },
   { ground: '#EDA99B', glow: '#F5C4B6', deep: '#A94E48', accent: '#2C6E5A', trim: '#E8892F' },
   { ground: '#3C6BB0', glow: '#5885C5', deep: '#244273', accent: '#EE7F4A', trim: '#F8D57A' },
   { ground: '#97B58A', glow: '#B2CAA3', deep: '#496C48', accent: '#C9503D', trim: '#F6D06B' },
   { ground: '#855184', glow: '#9E6A9A', deep: '#502F53', accent: '#EE9546', trim: '#8FD0BC' },
   { ground: '#86BCD3', glow: '#A8D2E2', deep: '#376A88', accent: '#DE5B45', trim: '#F6C453' },
-  { ground: '#F09E62', glow: '#F6B984', deep: '#A44F30', accent: '#34598A', trim: '#3F9483' },
+  { ground: '#AB99D2', glow: '#C3B5E2', deep: '#5B4991', accent: '#DE5B5B', trim: '#F6C453' },
   { ground: '#386D51', glow: '#508566', deep: '#224335', accent: '#E57C3C', trim: '#F4BBAD' },
   { ground: '#B23F57', glow: '#C75D70', deep: '#6E2439', accent: '#2B8582', trim: '#F8D57A' },
-  { ground: '#AB99D2', glow: '#C3B5E2', deep: '#5B4991', accent: '#DE5B5B', trim: '#F6C453' },
+  { ground: '#D2603F', glow: '#E07E5B', deep: '#8A3727', accent: '#1F6F6B', trim: '#F6C453' },
 ];
 
 const byNight: Options<Colourway> = [
@@ -69,7 +72,13 @@ const byNight: Options<Colourway> = [
 ];
 
 export function dayColours(seed: string): Colourway {
-  return pick(seed, 'colourway', byDay);
+  return pick(seed, 'colourway', [...golden, ...notGolden]);
+}
+
+/** For bread, cheese and brass, which would sink into a golden wall. */
+export function coloursBehindGold(seed: string): Colourway {
+  const usual = dayColours(seed);
+  return golden.includes(usual) ? pick(seed, 'colourway', notGolden) : usual;
 }
 
 export function nightColours(seed: string): Colourway {

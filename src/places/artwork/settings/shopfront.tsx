@@ -49,7 +49,7 @@ export function Shopfront({ seed, colours, sign, children }: Props): ReactElemen
       <Ground colour={paint.slate} top={172} />
       <PottedPlant x={-134} y={146} scale={0.75} colour={colours.trim} />
       <PottedPlant x={134} y={146} scale={0.75} colour={colours.trim} />
-      <LampPost x={216} y={150} scale={1.3} />
+      <LampPost x={240} y={150} scale={1.3} />
     </At>
   );
 }

@@ -61,7 +61,7 @@ export function Cloth({ seed, colours }: Omit<Props, 'children'>): ReactElement 
   return (
     <>
       <Ground colour={colours.ground} />
-      {createElement(pick(seed, 'cloth', [Gingham, Ticking, Planks, Lattice, Runner]))}
+      {createElement(pick(seed, 'cloth', [Runner, Ticking, Planks, Lattice, Gingham]))}
     </>
   );
 }
@@ -75,7 +75,7 @@ export function Tabletop({ seed, colours, children }: Props): ReactElement {
         <LemonWater x={112} y={-142} />
         {createElement(pick(seed, 'side', [BreadPlate, Greens]), { x: -116, y: 152, turn: -24 })}
         <Sprig x={-142} y={-124} turn={56} scale={0.8} colour={paint.glass} />
-        <Greens x={240} y={44} />
+        <Greens x={246} y={44} />
         <LemonWater x={-232} y={-40} />
       </At>
       {children}

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { Box, Dots, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Pendant } from '../../props/overhead';
 import { Room } from '../../settings/room';
 
 export function Gallery({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Room seed={seed} colours={colours}>
       <Path d="M-12-160h24L130 40H-130z" fill={paint.lamplight} />

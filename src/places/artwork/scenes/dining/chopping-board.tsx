@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { At, Box, Dots, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { pick } from '../../pick';
 import { Basil, CitrusWheel, Sprig } from '../../props/garnishes';
 import { Board } from '../../props/tableware';
 import { Tabletop } from '../../settings/tabletop';
 
 export function ChoppingBoard({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Tabletop seed={seed} colours={colours}>
       <At turn={pick(seed, 'turn', [-9, 7])}>

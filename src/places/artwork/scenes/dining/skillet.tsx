@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { At, Box, Dots, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Flames } from '../../props/flames';
 import { Basil, Tomatoes } from '../../props/garnishes';
 import { Counter } from '../../settings/room';
 
 export function Skillet({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Flames x={-26} y={90} />

@@ -19,10 +19,10 @@ export function Terrace({ seed }: SceneProps): ReactElement {
       <Ground colour={paint.decking} top={84} />
       <Bars d="M0 104V200" colour={paint.faintShade} width={600} bar={3} gap={25} />
       <Ellipse cy={130} rx={124} ry={11} fill={paint.shade} />
-      <Parasol y={110} scale={1.25} colour={colours.ground} />
+      <Parasol y={110} scale={1.25} colour={colours.accent} />
       <Chair x={-92} y={128} scale={1.05} colour={colours.deep} />
       <Chair x={92} y={128} scale={1.05} flip colour={colours.deep} />
-      <BistroTable y={128} scale={1.1} colour={colours.ground} />
+      <BistroTable y={128} scale={1.1} colour={colours.accent} />
       <Bottle x={-28} y={38} scale={0.3} colour={paint.pine} label={colours.trim} />
       <PottedPlant x={30} y={38} scale={0.42} colour={colours.accent} />
     </Sky>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { Box, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Counter } from '../../settings/room';
 
 export function Burger({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={100} rx={124} ry={11} fill={paint.white} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { At, Bars, Stroke, type Placement, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Steam } from '../../props/flourishes';
 import { Counter } from '../../settings/room';
 
@@ -16,7 +16,7 @@ function Dumpling(placement: Placement): ReactElement {
 }
 
 export function Dumplings({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={102} rx={122} ry={8} fill={paint.shade} />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { Box, Dots, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Tomatoes } from '../../props/garnishes';
 import { Counter } from '../../settings/room';
 
 export function Pancakes({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={98} rx={126} ry={13} fill={paint.white} />

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { Dots, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Steam } from '../../props/flourishes';
 import { CitrusWheel } from '../../props/garnishes';
 import { Counter } from '../../settings/room';
 
 export function RoastChicken({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={102} rx={124} ry={8} fill={paint.shade} />

@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
-import { At, Bars, Box, Stroke, type Placement, type SceneProps } from '../../canvas';
+import { At, Bars, Dots, Stroke, type Placement, type SceneProps } from '../../canvas';
 import { dayColours, paint } from '../../colours';
-import { Counter } from '../../settings/room';
+import { pick } from '../../pick';
+import { Bowl } from '../../props/tableware';
+import { Tabletop } from '../../settings/tabletop';
 
+/** Cut on the diagonal, with its filling towards the middle of the plate. */
 function Half(placement: Placement): ReactElement {
   return (
     <At {...placement}>
-      <Box x={-96} y={-20} width={192} height={20} rx={9} fill={paint.crust} />
-      <Stroke d="M-92-26q15 8 30 0t31 0t31 0t31 0t31 0t30 0" colour={paint.pink} width={11} />
-      <Path d="M-94-40H94v8H48L28-16 6-32H-94z" fill={paint.yolk} />
-      <Bars d="M-86-45H88" colour={paint.tomato} width={11} bar={52} gap={8} />
+      <Path d="M-88 30L0-58 88 30z" fill={paint.crust} />
+      <Stroke d="M-78 26H78" colour={paint.white} width={7} />
+      <Stroke d="M-80 16q13 7 27 0t26 0t27 0t27 0t26 0t27 0" colour={paint.pink} width={11} />
+      <Bars d="M-76 7H78" colour={paint.tomato} width={11} bar={44} gap={10} />
       <Stroke
-        d="M-96-54q12 9 24 0t24 0t24 0t24 0t24 0t24 0t24 0t24 0"
+        d="M-84-2q10 8 21 0t21 0t21 0t21 0t21 0t21 0t21 0t21 0"
         colour={paint.leaf}
         width={10}
       />
-      <Box x={-96} y={-80} width={192} height={23} rx={10} fill={paint.crust} />
-      <Stroke d="M-84-69H84M-84-10H84" colour={paint.dough} width={10} />
+      <Path d="M-10-8H50L20 16z" fill={paint.yolk} />
+      <Stroke d="M-82-12L0-92 82-12" colour={paint.crust} width={12} />
+      <Path d="M-84-6L0-88 84-6z" fill={paint.white} />
+      <Dots at="-30,-26 -4,-54 10,-28 36,-22 -10,-18" colour={paint.dough} size={5} />
     </At>
   );
 }
@@ -26,13 +31,12 @@ function Half(placement: Placement): ReactElement {
 export function Sandwich({ seed }: SceneProps): ReactElement {
   const colours = dayColours(seed);
   return (
-    <Counter seed={seed} colours={colours}>
-      <Ellipse cy={100} rx={128} ry={11} fill={paint.white} />
-      <Half x={-4} y={98} />
-      <Half x={4} y={18} turn={-3} flip />
-      <Stroke d="M6-60l4-50" colour={paint.cream} width={3.5} />
-      <Ellipse cx={8} cy={-86} rx={11} ry={13} fill={paint.lime} />
-      <Circle cx={9} cy={-90} r={4} fill={paint.tomato} />
-    </Counter>
+    <Tabletop seed={seed} colours={colours}>
+      <Bowl scale={2.85} colour={paint.white} filling={colours.deep} />
+      <At turn={pick(seed, 'turn', [-18, 14])}>
+        <Half x={-12} y={-14} />
+        <Half x={2} y={40} />
+      </At>
+    </Tabletop>
   );
 }

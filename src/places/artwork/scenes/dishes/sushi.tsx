@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
 
 import { At, Box, Dots, Stroke, type Placement, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { pick } from '../../pick';
 import { Board, Bowl, Chopsticks } from '../../props/tableware';
 import { Cloth } from '../../settings/tabletop';
@@ -30,7 +30,7 @@ function Nigiri({ colour, ...placement }: Placement & { colour: string }): React
 }
 
 export function Sushi({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <>
       <Cloth seed={seed} colours={colours} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { At, Dots, type Placement, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { CitrusWheel } from '../../props/garnishes';
 import { Bunting } from '../../props/overhead';
 import { Room } from '../../settings/room';
@@ -21,7 +21,7 @@ function Taco(placement: Placement): ReactElement {
 }
 
 export function Tacos({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Room seed={seed} colours={colours}>
       <Bunting colours={colours} />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { Box, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Sparkles } from '../../props/flourishes';
 import { Counter } from '../../settings/room';
 
 export function Takeaway({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={102} rx={126} ry={8} fill={paint.shade} />

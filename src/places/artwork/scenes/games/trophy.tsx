@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { Ellipse, Path } from 'react-native-svg';
 
 import { Box, Stroke, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Sparkles } from '../../props/flourishes';
 import { Bunting } from '../../props/overhead';
 import { Room } from '../../settings/room';
 
 export function Trophy({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Room seed={seed} colours={colours}>
       <Bunting colours={colours} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { At, Bars, Box, Stroke, type Placement, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { Croissant } from '../../props/croissant';
 import { Counter } from '../../settings/room';
 
@@ -20,7 +20,7 @@ function Baguette(placement: Placement): ReactElement {
 }
 
 export function BreadBasket({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <Counter seed={seed} colours={colours}>
       <Ellipse cy={102} rx={112} ry={8} fill={paint.shade} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { At, Ground, Stroke, type Placement, type SceneProps } from '../../canvas';
-import { dayColours, paint } from '../../colours';
+import { coloursBehindGold, paint } from '../../colours';
 import { pick } from '../../pick';
 import { Tomatoes } from '../../props/garnishes';
 
@@ -39,7 +39,7 @@ function Cone({
 }
 
 export function IceCream({ seed }: SceneProps): ReactElement {
-  const colours = dayColours(seed);
+  const colours = coloursBehindGold(seed);
   return (
     <>
       <Ground colour={colours.ground} />
