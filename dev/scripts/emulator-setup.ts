@@ -12,6 +12,11 @@ export const devFunctionsBuild: BuildOptions = {
   external: Object.keys(dependencies),
 };
 
+/** The functions SDK logs one of these at every call, and they bury the lines worth reading. */
+export function isDebugLine(line: string): boolean {
+  return line.includes('"severity":"DEBUG"');
+}
+
 export function emulatorFlags(configFile = 'firebase.dev.json'): string[] {
   return [
     `--config=${configFile}`,

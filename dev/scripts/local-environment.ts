@@ -1,4 +1,4 @@
-/** Keeps every tool that the scripts start from calling home. */
+/** Switches off the tools' calls home. The Firebase CLI's message of the day has no such switch. */
 export const localEnvironment = {
   METADATA_SERVER_DETECTION: 'none',
   EXPO_OFFLINE: '1',

@@ -5,7 +5,7 @@ import { SECOND } from '@domain/durations';
 
 import devConfig from '../../firebase.dev.json';
 import { LOOPBACK } from '../emulators/project';
-import { emulatorFlags } from './emulator-setup';
+import { emulatorFlags, isDebugLine } from './emulator-setup';
 import { onEachLine } from './output-lines';
 import type { Supervisor } from './supervisor';
 
@@ -55,7 +55,7 @@ export async function startEmulators(supervisor: Supervisor, lan: boolean): Prom
   });
   await new Promise<void>((resolve) => {
     onEachLine(cli, (line) => {
-      console.log(`[emulators] ${line}`);
+      if (!isDebugLine(line)) console.log(`[emulators] ${line}`);
       if (line.includes('All emulators ready')) resolve();
     });
   });
