@@ -1,5 +1,5 @@
 // `npm run dev [-- --lan --dev-client]`: the emulators with their seed, Expo and the preview.
-import { context } from 'esbuild';
+import { context, type BuildContext } from 'esbuild';
 import { parseArgs } from 'node:util';
 
 import { emulators } from '../../firebase.dev.json';
@@ -29,19 +29,14 @@ const ports = {
   'the browser preview': expoPorts.preview,
 };
 
-async function watchFunctions(): Promise<void> {
-  const build = await context(devFunctionsBuild);
-  await build.rebuild();
-  await build.watch();
-}
-
-async function startEverything(supervisor: Supervisor): Promise<void> {
+async function startEverything(supervisor: Supervisor, functions: BuildContext): Promise<void> {
   const { lan, 'dev-client': devClient } = parseArgs({ options }).values;
   const problems = [...missingTools(process.env), ...(await busyPorts(ports))];
   if (problems.length > 0) throw new Error(problems.join('\n'));
 
   buildDemoTown();
-  await watchFunctions();
+  await functions.rebuild();
+  await functions.watch();
   console.log('Starting the emulators...');
   await startEmulators(supervisor, lan);
   console.log('Seeding friends and plans...');
@@ -52,11 +47,13 @@ async function startEverything(supervisor: Supervisor): Promise<void> {
 
 async function main(): Promise<void> {
   Object.assign(process.env, localEnvironment);
+  const functions = await context(devFunctionsBuild);
   const supervisor = createSupervisor();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => supervisor.stop());
-  startEverything(supervisor).catch(supervisor.stop);
+  startEverything(supervisor, functions).catch(supervisor.stop);
 
   const failure = await supervisor.finished;
+  await functions.dispose();
   if (failure) console.error(failure.message);
   process.exit(failure ? 1 : 0);
 }
