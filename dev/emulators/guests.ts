@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Plan } from '@domain/plan';
+
 import type { TestLogin } from '../test-logins';
 import { disconnect, signInClient, type Client } from './client';
+import { join, newPlan } from './planning';
 
 export type Guest = Client & { login: TestLogin };
 
@@ -34,4 +37,16 @@ export async function inTurn<Result>(
   const results: Result[] = [];
   while (results.length < times) results.push(await step(results.length));
   return results;
+}
+
+/** The organizer is the first of the members. */
+export async function planForGuests(
+  newGuest: NewGuest,
+  size: number,
+): Promise<{ plan: Plan; members: Guest[] }> {
+  const organizer = await newGuest();
+  const others = await inTurn(size - 1, () => newGuest());
+  const plan = await newPlan(organizer);
+  await join(plan, ...others);
+  return { plan, members: [organizer, ...others] };
 }

@@ -4,8 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Failure } from '@/api/failure';
 import type { Plan } from '@domain/plan';
 
-import { inTurn, withGuests, type Guest, type NewGuest } from '../emulators/guests';
-import { join, newPlan } from '../emulators/planning';
+import { planForGuests, withGuests, type Guest, type NewGuest } from '../emulators/guests';
 import { audit } from './audit';
 
 type Call<Answer> = () => Promise<Answer>;
@@ -43,12 +42,10 @@ async function answerTo<Answer>(call: Call<Answer>, attempt = 1): Promise<Answer
 /** Gives the status that the plan ended in. `delay` spreads the calls by some milliseconds. */
 export function runRace(race: Race, delay: () => number = () => 0): Promise<Plan['status']> {
   return withGuests(async (newGuest) => {
-    const [maya, theo, jun] = await inTurn(3, () => newGuest());
-    assert(maya && theo && jun);
-    const plan = await newPlan(maya);
-    await join(plan, theo, jun);
+    const { plan, members } = await planForGuests(newGuest, 3);
+    const [maya, theo, jun] = members;
     const [here, there] = plan.placeIds;
-    assert(here && there);
+    assert(maya && theo && jun && here && there);
 
     const atOnce: Round['atOnce'] = (...calls) =>
       Promise.all(calls.map((call) => sleep(delay()).then(() => answerTo(call))));

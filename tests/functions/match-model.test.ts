@@ -1,5 +1,5 @@
 // Random histories run on the server and on a plain model of the rule, which must always agree.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { join, operation, send } from '../../dev/emulators/planning';
 import { serverInProcess } from '../support/in-process';
