@@ -22,6 +22,8 @@ test.each([
     'Our places, 2027\n;;;\nid;rating;rating_count;price\n\n;;;\nnode/1;4.5;1200;2',
   ],
   ['other columns in another order', 'price,notes,id,rating_count,rating\n2,nice,node/1,1200,4.5'],
+  ['wide digits and an exponent', 'id,rating,rating_count,price\nnode/1,4.5E+00,１２００,２'],
+  ['"n/a" and dashes', 'id,rating,rating_count,price,hours,photos\nnode/1,4.5,1200,2,N/A,-'],
   ['dollar signs', 'id,rating,rating_count,price\nnode/1,4.5,1200,$$'],
   ['euro signs', 'id,rating,rating_count,price\nnode/1,4.5,1200,€€'],
   ['two decimals everywhere', 'id,rating,rating_count,price\nnode/1,4.50,"1,200.00",2.00'],
@@ -60,6 +62,11 @@ test.each([
   ['id,rating,Rating\nnode/1,4,5', 'has two "rating" columns.'],
 ])('the sheet %j is refused with its line and cause', async (sheet, message) => {
   await expect(cardFrom(sheet)).rejects.toThrow(message);
+});
+
+test('a credit in a legacy encoding is refused, not garbled', async () => {
+  const sheet = Buffer.from('id,photo_credit\nnode/1,José', 'latin1');
+  await expect(cardFrom(sheet)).rejects.toThrow('line 2: it is not UTF-8');
 });
 
 test('every bad row is reported at once', async () => {

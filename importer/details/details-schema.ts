@@ -8,6 +8,8 @@ const WHOLE_NUMBER = /^(\d+|\d{1,3}(?:[.,'’\s]\d{3})+)(?:[.,]00?)?$/;
 const PRICE_DIGIT = /^[1-4](?:[.,]0+)?$/;
 const PRICE_SIGNS = /^(\p{Sc})\1{0,3}$/u;
 
+// A Japanese keyboard types digits in a wide form of their own.
+const figure = z.string().normalize('NFKC');
 const oneLine = z.string().transform((cell) => cell.replace(/\s+/g, ' '));
 
 /** One row of a details sheet, from the text of its filled cells. */
@@ -18,19 +20,15 @@ export const detailsSchema = z
       .toLowerCase()
       .regex(PROVIDER_ID, 'must look like node/123')
       .transform((cell) => cell.replace(PROVIDER_ID, '$1/$2')),
-    rating: z
-      .string()
-      .regex(/^\d(?:[.,]\d+)?$/, RATING)
+    rating: figure
       .transform((cell) => Number(cell.replace(',', '.')))
-      .pipe(z.number().min(1, RATING).max(5, RATING))
+      .pipe(z.number(RATING).min(1, RATING).max(5, RATING))
       .optional(),
-    rating_count: z
-      .string()
+    rating_count: figure
       .regex(WHOLE_NUMBER, 'must be a whole number')
       .transform((cell) => Number(cell.replace(WHOLE_NUMBER, '$1').replace(/\D/g, '')))
       .optional(),
-    price: z
-      .string()
+    price: figure
       .refine(
         (cell) => PRICE_DIGIT.test(cell) || PRICE_SIGNS.test(cell),
         'must be 1 to 4, or $ to $$$$',

@@ -16,6 +16,9 @@ export const DETAIL_COLUMNS = [
 
 const COLUMNS = ['id', ...DETAIL_COLUMNS] as const;
 const SEPARATORS = [',', ';', '\t', '|'];
+const NO_VALUE = /^(n\/a|[-–—])$/i;
+/** What a byte that is not UTF-8 decodes to. */
+const LOST_LETTER = '\uFFFD';
 
 type Column = (typeof COLUMNS)[number];
 type TextRow = { line: number; cells: string[]; hasBadQuotes: boolean };
@@ -40,7 +43,7 @@ function splitRows(text: string, delimiter: string): TextRow[] {
   parse<string[]>(text, {
     delimiter,
     step: ({ data, errors, meta }) => {
-      const cells = data.map((cell) => cell.trim());
+      const cells = data.map((cell) => cell.trim().replace(NO_VALUE, ''));
       if (cells.some(Boolean)) rows.push({ line, cells, hasBadQuotes: errors.length > 0 });
       // A quoted cell can span lines.
       line += text.slice(start, meta.cursor).split('\n').length - 1;
@@ -65,7 +68,10 @@ function findTable(text: string): { header: TextRow; body: TextRow[] } | null {
   return null;
 }
 
-function faultOf(row: TextRow, header: TextRow): string | null {
+function faultOf(row: TextRow, header: TextRow, cells: SheetRow['cells']): string | null {
+  if (Object.values(cells).some((cell) => cell.includes(LOST_LETTER))) {
+    return 'it is not UTF-8: save the sheet as "CSV UTF-8"';
+  }
   if (row.hasBadQuotes) return 'a quotation mark is not closed';
   if (row.cells.slice(header.cells.length).some(Boolean)) {
     return 'it has more cells than the header: put quotes around a cell that holds the separator';
@@ -92,6 +98,6 @@ export async function readSheetRows(path: string): Promise<SheetRow[]> {
     columns.forEach((column, index) => {
       if (column && row.cells[index]) cells[column] = row.cells[index];
     });
-    return { line: row.line, cells, fault: faultOf(row, table.header) };
+    return { line: row.line, cells, fault: faultOf(row, table.header, cells) };
   });
 }
