@@ -1,9 +1,10 @@
 import type { Patch } from '@domain/area-format';
 import { COVERAGE_REACH_KM } from '@domain/coverage';
+import { finderOf } from '@domain/finder';
 import type { Point } from '@domain/geo';
 import { roundedPoint } from '@domain/houses';
 
-import { cellOf, finderOf, meanPoint } from '../geometry';
+import { cellOf, meanPoint } from '../geometry';
 import { groupBy } from '../group-by';
 
 // Features are strays when fewer than this many, and less than this share of all, lie together.

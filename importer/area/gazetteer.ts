@@ -1,9 +1,9 @@
 import { localityReachKm, type GazetteerEntry, type Patch } from '@domain/area-format';
 import { COVERAGE_REACH_KM } from '@domain/coverage';
+import { finderOf } from '@domain/finder';
 import type { Point } from '@domain/geo';
 import { packHouses, roundedPoint } from '@domain/houses';
 
-import { finderOf } from '../geometry';
 import type { AreaSource, MappedName } from './source';
 
 type Findable = Omit<MappedName, 'kind'> & Pick<GazetteerEntry, 'kind'>;

@@ -1,7 +1,8 @@
+import { finderOf } from '@domain/finder';
 import type { Point } from '@domain/geo';
 import { streetAddress, type House } from '@domain/houses';
 
-import { finderOf, meanPoint } from '../geometry';
+import { meanPoint } from '../geometry';
 import type { Tags } from './elements';
 import type { MapFeature } from './features';
 import { textOf, valuesOf } from './tags';

@@ -1,7 +1,6 @@
 import { join } from 'node:path';
-import { z } from 'zod';
 
-import { areaFiles, placeIdOf, venueSchema } from '@domain/area-format';
+import { areaFiles } from '@domain/area-format';
 import type { DeckChoices } from '@domain/calls';
 import type { Point } from '@domain/geo';
 import type { AreaInfo, Place, Spot } from '@domain/place';
@@ -14,6 +13,7 @@ import { areaInfoOf } from './area-info';
 import { areaAt, neighboursOf, readAreas, type Area } from './areas';
 import { cardOf, hoursOf, type Listing } from './cards';
 import { drawDeck } from './deck';
+import { prepareListings } from './listings';
 import { prepareGazetteer } from './search/gazetteer';
 import { centerOf, locationAt, type Location } from './search/locations';
 import { searchAreas } from './search/search';
@@ -41,14 +41,6 @@ export type Catalog = {
   currentCard(listing: Listing): Promise<{ place: Place; area: AreaInfo }>;
   photoFolder(areaId: string): string | null;
 };
-
-type Listings = { all: Listing[]; byId: Map<string, Listing> };
-
-function prepareListings(json: unknown, area: Area): Listings {
-  const venues = z.array(venueSchema).parse(json);
-  const all = venues.map((venue) => ({ venue, area }));
-  return { all, byId: new Map(all.map((listing) => [placeIdOf(listing.venue), listing])) };
-}
 
 export function createCatalog(dataFolders: string[], now: Clock): Catalog {
   let known: Area[] | undefined;
@@ -83,7 +75,7 @@ export function createCatalog(dataFolders: string[], now: Clock): Catalog {
       const home = areaAt(areas(), choices.center);
       if (!home) return null;
       const inReach = [home, ...neighboursOf(home, areas(), choices.center, choices.radiusKm)];
-      const listed = inReach.map((area) => listingsOf(area).all);
+      const listed = inReach.map(listingsOf);
       const { listings, closed } = await drawDeck(listed, choices, excludedPlaceIds);
 
       const area = areaInfoOf(home, now());

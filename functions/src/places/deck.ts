@@ -1,5 +1,6 @@
 import { placeIdOf, type Venue } from '@domain/area-format';
 import type { DeckChoices } from '@domain/calls';
+import type { Category } from '@domain/categories';
 import { fold } from '@domain/fold';
 import { distanceKm } from '@domain/geo';
 import { hoursStatusAt } from '@domain/hours';
@@ -7,21 +8,24 @@ import { limits } from '@domain/limits';
 import type { WallTime } from '@domain/wall-time';
 
 import { hoursOf, type Listing } from './cards';
+import type { Listings } from './listings';
 
 type Candidate = { listing: Listing; km: number };
 
-/** A pile for each chosen type, with its nearest place last, where `pop` takes it. */
-function pilesOf(listings: Listing[][], choices: DeckChoices): Candidate[][] {
-  const piles = new Map(choices.activityTypes.map((type) => [type, [] as Candidate[]]));
-  for (const ofArea of listings) {
-    for (const listing of ofArea) {
-      const pile = piles.get(listing.venue.category);
-      if (!pile) continue;
-      const km = distanceKm(choices.center, listing.venue);
-      if (km <= choices.radiusKm) pile.push({ listing, km });
-    }
+type Pile = Generator<Candidate, undefined>;
+
+const FIRST_HANDFUL = 16;
+
+/** One type's places, nearest first. Each handful starts over, so a place can come up again. */
+function* pileOf(type: Category, areas: Listings[], { center, radiusKm }: DeckChoices): Pile {
+  for (let size = FIRST_HANDFUL; ; size *= 4) {
+    const handful = areas
+      .flatMap(({ byType }) => byType.get(type)?.(center, radiusKm, size) ?? [])
+      .map((listing) => ({ listing, km: distanceKm(center, listing.venue) }))
+      .sort(nearestFirst);
+    yield* handful.slice(0, size);
+    if (handful.length < size) return;
   }
-  return [...piles.values()].map((pile) => pile.sort(nearestFirst).reverse());
 }
 
 function nearestFirst(one: Candidate, other: Candidate): number {
@@ -44,18 +48,18 @@ async function isClosed(listing: Listing, at: WallTime | null): Promise<boolean>
  * are judged only as places are drawn, so `closed` counts those that would have been in the deck.
  */
 export async function drawDeck(
-  listingsByArea: Listing[][],
+  areas: Listings[],
   choices: DeckChoices,
   excludedPlaceIds: string[],
 ): Promise<{ listings: Listing[]; closed: number }> {
-  const turns = pilesOf(listingsByArea, choices);
+  const turns = choices.activityTypes.map((type) => pileOf(type, areas, choices));
   const seenIds = new Set(excludedPlaceIds);
   const seenChains = new Set<string>();
   const drawn: Candidate[] = [];
   let closed = 0;
 
-  async function drawFrom(pile: Candidate[]): Promise<Candidate | null> {
-    for (let next = pile.pop(); next; next = pile.pop()) {
+  async function drawFrom(pile: Pile): Promise<Candidate | null> {
+    for (let next = pile.next().value; next; next = pile.next().value) {
       const { venue } = next.listing;
       if (venue.name.trim() === '' || seenIds.has(placeIdOf(venue))) continue;
       seenIds.add(placeIdOf(venue));

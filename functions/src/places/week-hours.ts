@@ -1,7 +1,12 @@
 import { LRUCache } from 'lru-cache';
 
 import type { WeekHours } from '@domain/hours';
-import { loadRulesReader, type RulesReader, type Whereabouts } from '@domain/opening-rules';
+import {
+  loadRulesReader,
+  type OpeningRules,
+  type RulesReader,
+  type Whereabouts,
+} from '@domain/opening-rules';
 import { withClock, type WallTime } from '@domain/wall-time';
 
 import { weekFrom } from './openings';
@@ -13,12 +18,15 @@ const FOLLOWS_SUN = /sun(rise|set|up|down)|dawn|dusk/i;
 const weeks = new LRUCache<string, { hours: WeekHours | null }>({ max: 20_000 });
 let reader: Promise<RulesReader> | undefined;
 
-/** The parser knows only the process's zone. `work` is synchronous, so nothing else sees this. */
-function withProcessZone<Result>(zoneName: string, work: () => Result): Result {
+/** The parser knows only the process's zone. This is synchronous, so nothing else sees it change. */
+function weekOnClock(zoneName: string, rules: OpeningRules, midnight: WallTime): WeekHours | null {
   const before = process.env.TZ;
   process.env.TZ = zoneName;
   try {
-    return work();
+    return weekFrom(rules, midnight);
+  } catch {
+    // Some values fail only on certain dates, as "sunset" does under the midnight sun.
+    return null;
   } finally {
     if (before === undefined) delete process.env.TZ;
     else process.env.TZ = before;
@@ -33,21 +41,16 @@ export async function weekHours(
 ): Promise<WeekHours | null> {
   const midnight = withClock(from, '00:00');
   const followsSun = FOLLOWS_SUN.test(value);
-  const key = JSON.stringify([value, midnight, followsSun ? where : where.countryCode]);
-  const known = weeks.get(key);
+  const anyWeek = JSON.stringify([value, followsSun ? where : where.countryCode]);
+  const thisWeek = `${anyWeek} ${midnight}`;
+  const known = weeks.get(anyWeek) ?? weeks.get(thisWeek);
   if (known) return known.hours;
 
   const readRules = await (reader ??= loadRulesReader());
+  const rules = readRules(value, where);
   // The sun rises by the place's own clock. Fixed times need a clock that never skips an hour.
-  const hours = withProcessZone(followsSun ? where.zoneName : 'UTC', () => {
-    const rules = readRules(value, where);
-    try {
-      return rules && weekFrom(rules, midnight);
-    } catch {
-      // Some values fail only on certain dates, as "sunset" does under the midnight sun.
-      return null;
-    }
-  });
-  weeks.set(key, { hours });
+  const hours = rules && weekOnClock(followsSun ? where.zoneName : 'UTC', rules, midnight);
+  const variesByWeek = rules !== null && !rules.untilMidnight.isWeekStable();
+  weeks.set(variesByWeek ? thisWeek : anyWeek, { hours });
   return hours;
 }

@@ -21,12 +21,13 @@ const POSTCODE = /^\d{4,}$/;
 export function roughTest(words: QueryWord[]): (wording: Wording) => boolean {
   // Folded words are letters and digits, with nothing that a pattern would read as syntax.
   const patternOf = ({ text, spellings }: QueryWord): RegExp =>
-    new RegExp(` ${text}| (?:${spellings.join('|')}) `);
+    new RegExp(`(?:^| )(?:${text}|(?:${spellings.join('|')})(?: |$))`);
+  const anyInName = words.map(patternOf);
   const required = words.filter((word) => word.otherwise === 'surroundings').map(patternOf);
-  const any = words.map(patternOf);
 
-  if (required.length === 0) return ({ all }) => any.some((pattern) => pattern.test(all));
-  return ({ all }) => required.every((pattern) => pattern.test(all));
+  return ({ name, all }) =>
+    anyInName.some((pattern) => pattern.test(name)) &&
+    required.every((pattern) => pattern.test(all));
 }
 
 /** Gives each query word the position of a word that it fits. Whole words choose first. */
