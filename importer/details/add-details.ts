@@ -45,14 +45,14 @@ async function photosOf(cell: string, sheetPath: string, photoFolder: string): P
 
 function detailed(venue: MappedVenue, details?: Details, photos: Photo[] = []): Venue {
   return {
-    ...venue,
-    openingHours: details?.hours ?? venue.openingHours,
     rating: details?.rating ?? null,
     // A card shows no "0 ratings".
     ratingCount: details?.rating_count || null,
     priceLevel: details?.price ?? null,
     photos,
     photoCredit: photos.length > 0 ? (details?.photo_credit ?? null) : null,
+    ...venue,
+    openingHours: details?.hours ?? venue.openingHours,
   };
 }
 

@@ -18,7 +18,6 @@ type Block = (OsmElement | FileHeader)[];
 
 const SIGNATURE = 'OSMHeader';
 const SIGNATURE_WITHIN_BYTES = 32;
-const CHUNK_BYTES = 256 * 1024;
 
 /** The file's header and then its elements, a block at a time. */
 export async function* readBlocks(path: string, progress?: Progress): AsyncGenerator<Block> {
@@ -33,7 +32,7 @@ export async function* readBlocks(path: string, progress?: Progress): AsyncGener
 
     // Fed by hand: the parser throws from `write`, where a pipe would leave it uncaught.
     const parser = new OSMTransform();
-    const chunks = file.createReadStream({ start: 0, highWaterMark: CHUNK_BYTES });
+    const chunks = file.createReadStream({ start: 0 });
     try {
       for await (const chunk of chunks) {
         parser.write(chunk);

@@ -34,7 +34,7 @@ function siteOf(feature: MapFeature, kind: VenueKind): Site | SkipReason {
 
   const middle = meanPoint(points);
   const spanKm = points.reduce((most, point) => Math.max(most, distanceKm(middle, point)), 0);
-  return { ...feature, ...kind, name, middle, spanKm };
+  return { name, middle, spanKm, ...feature, ...kind };
 }
 
 /** Of two namesakes: whether they touch, and are not two branches with their own front doors. */
