@@ -61,11 +61,13 @@ export async function addDetails(
   { venues, facts: { countryCode } }: AreaSource,
   { sheetPath, photoFolder, progress }: Options,
 ): Promise<Detailed> {
-  const byId = new Map(venues.map((venue) => [venue.providerId, detailed(venue)]));
-  if (sheetPath === undefined) return { venues: [...byId.values()], unusedRows: [] };
+  if (sheetPath === undefined)
+    return { venues: venues.map((venue) => detailed(venue)), unusedRows: [] };
 
   const rows = await readSheetRows(sheetPath);
   const readRules = await loadRulesReader();
+  const byId = new Map(venues.map((venue) => [venue.providerId, venue]));
+  const fromSheet = new Map<MappedVenue, Venue>();
   const linesById = new Map<string, number>();
   const problems: string[] = [];
 
@@ -83,7 +85,7 @@ export async function addDetails(
         throw new ImportError(`hours "${details.hours}" must look like Mo-Fr 09:00-17:00`);
       }
       const photos = await photosOf(details.photos ?? '', sheetPath, photoFolder);
-      byId.set(details.id, detailed(venue, details, photos));
+      fromSheet.set(venue, detailed(venue, details, photos));
     } catch (error) {
       if (!(error instanceof ImportError)) throw error;
       problems.push(`${sheetPath}, line ${row.line}: ${error.message}.`);
@@ -92,5 +94,8 @@ export async function addDetails(
   if (problems.length > 0) throw new ImportError(problems.join('\n'));
 
   const unused = [...linesById].filter(([id]) => !byId.has(id));
-  return { venues: [...byId.values()], unusedRows: unused.map(([id, line]) => ({ id, line })) };
+  return {
+    venues: venues.map((venue) => fromSheet.get(venue) ?? detailed(venue)),
+    unusedRows: unused.map(([id, line]) => ({ id, line })),
+  };
 }

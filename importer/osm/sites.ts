@@ -9,7 +9,7 @@ import { textOf } from './tags';
 import { venueKindOf, type VenueKind } from './venue-kinds';
 
 /** A feature that is a place to go. `spanKm` is how far it reaches from its middle. */
-export type Site = MapFeature & VenueKind & { name: string; middle: Point; spanKm: number };
+type Site = MapFeature & VenueKind & { name: string; middle: Point; spanKm: number };
 
 export type SkipReason = 'no name' | 'disused' | 'private' | 'no position' | 'mapped twice';
 

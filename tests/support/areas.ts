@@ -9,7 +9,7 @@ import { runImport } from '../../importer/run-import';
 import { encodeExtract, node, ORIGIN } from './osm-extract';
 
 /** A Monday. */
-export const NOW = Date.parse('2027-01-11T12:00:00Z');
+const NOW = Date.parse('2027-01-11T12:00:00Z');
 
 let folder;
 
