@@ -34,8 +34,8 @@ import type { Category } from '@domain/categories';
 
 import type { TownPlace } from './places-table';
 
-// Two pixels to the point on a card. Larger pictures only slow the town's build.
-const SIDE = 720;
+// The whole canvas, so that a banner crops it as it does the artwork.
+const SIZE = { width: 1080, height: 720 };
 
 /** What follows a place's own scene in its carousel: mostly its front, then its inside. */
 const furtherViews: Record<Category, Scene[]> = {
@@ -59,7 +59,7 @@ export function drawPictures({ venue, pictureCount }: TownPlace): string[] {
   const views = new Set([chooseScene({ ...venue, id }), ...furtherViews[venue.category]]);
   return [...views].slice(0, pictureCount).map((View) =>
     renderToStaticMarkup(
-      <svg xmlns="http://www.w3.org/2000/svg" width={SIDE} height={SIDE}>
+      <svg xmlns="http://www.w3.org/2000/svg" {...SIZE}>
         <Canvas>
           <View seed={id} />
         </Canvas>
