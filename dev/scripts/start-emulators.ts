@@ -53,6 +53,10 @@ export async function startEmulators(supervisor: Supervisor, lan: boolean): Prom
     // Out of Ctrl-C's reach: at a second signal, the CLI quits and leaves Java running.
     detached: true,
   });
+  // A killed CLI leaves its function workers behind. The negative id names its process group.
+  cli.on('exit', () => {
+    if (cli.pid) sendSignal(-cli.pid, 'SIGTERM');
+  });
   await new Promise<void>((resolve) => {
     onEachLine(cli, (line) => {
       if (!isDebugLine(line)) console.log(`[emulators] ${line}`);
