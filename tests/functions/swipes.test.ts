@@ -77,6 +77,15 @@ describe('recording', () => {
     expect((await readPlan(maya, plan)).finishedIds).toEqual([]);
   });
 
+  test('a call that stopped short of the finished list is completed by its retry', async () => {
+    const { plan, maya } = await planWith(1);
+    const batch = plan.placeIds.map((placeId) => operation('pass', placeId));
+    await send(maya, plan, batch);
+    await adminDb.doc(`plans/${plan.id}`).update({ finishedIds: [] });
+    await send(maya, plan, batch);
+    expect((await readPlan(maya, plan)).finishedIds).toEqual([maya.userId]);
+  });
+
   test('an operation on a place outside the deck is dropped, and the rest are saved', async () => {
     const { plan, maya } = await planWith(1);
     await swipe(maya, plan, 'like', 'node-0', plan.placeIds[0]);

@@ -1,4 +1,5 @@
 import type { Plan } from '@domain/plan';
+import type { SwipeLog } from '@domain/swipes';
 
 import { listMatchUntil } from '../plans/schedule';
 
@@ -7,16 +8,20 @@ export type Likes = Map<string, string[]>;
 
 type Group = Pick<Plan, 'status' | 'memberIds' | 'waitFor' | 'placeIds' | 'scheduledAt'>;
 
+export function likedIn(log: SwipeLog): string[] {
+  return log.entries.filter(({ liked }) => liked).map(({ placeId }) => placeId);
+}
+
 /**
  * The match rule: once enough have joined, the first place in the deck that every member likes.
- * Gives the changes that record the match, which are empty when there is none.
+ * Gives the changes that record the match, if there is one.
  */
-export function matchChanges(plan: Group, likes: Likes, now: number): Partial<Plan> {
-  if (plan.status !== 'open' || plan.memberIds.length < plan.waitFor) return {};
+export function matchChanges(plan: Group, likes: Likes, now: number): Partial<Plan> | null {
+  if (plan.status !== 'open' || plan.memberIds.length < plan.waitFor) return null;
   const matchedPlaceId = plan.placeIds.find((placeId) =>
     plan.memberIds.every((memberId) => likes.get(placeId)?.includes(memberId)),
   );
-  if (matchedPlaceId === undefined) return {};
+  if (matchedPlaceId === undefined) return null;
 
   return {
     status: 'matched',
