@@ -48,6 +48,15 @@ export const races: Race[] = [
     },
   },
   {
+    name: 'members who finish together are all listed as finished',
+    async run({ plan, maya, theo, jun, atOnce }) {
+      await atOnce(
+        ...[maya, theo, jun].map((each) => () => swipe(each, plan, 'pass', ...plan.placeIds)),
+      );
+      assert.strictEqual((await readPlan(maya, plan)).finishedIds.length, 3);
+    },
+  },
+  {
     name: 'two places completing at once make exactly one match',
     async run({ plan, here, there, maya, theo, jun, atOnce }) {
       await allLike([maya, jun], plan, here);

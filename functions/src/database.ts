@@ -17,7 +17,7 @@ import { swipeLogId, type SwipeLog } from '@domain/swipes';
 export type Ref<Data extends DocumentData> = DocumentReference<Data, Data>;
 
 /** Who likes one place of one plan. */
-type Tally = { likerIds: string[] };
+type Likers = { likerIds: string[] };
 /** When a limited thing was last done, oldest first. */
 type Counter = { times: number[] };
 /** The plan or the person that a code stands for. */
@@ -55,7 +55,7 @@ export const docs = {
   // No phone can read the rest.
   code: (code: string) => collection<Reservation>('codes').doc(code),
   tally: (planId: string, placeId: string) =>
-    collection<Tally>(`plans/${planId}/tallies`).doc(placeId),
+    collection<Likers>(`plans/${planId}/tallies`).doc(placeId),
   told: (planId: string, userId: string) => collection<Told>(`plans/${planId}/told`).doc(userId),
   userCounter: (userId: string, name: string) =>
     collection<Counter>(`users/${userId}/counters`).doc(name),

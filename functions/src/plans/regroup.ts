@@ -4,23 +4,23 @@ import { limits } from '@domain/limits';
 import type { Plan } from '@domain/plan';
 
 import { docs, read, transact } from '../database';
-import { matchChanges, type Likes } from '../swipes/match';
+import { likedIn, matchChanges, type Likes } from '../swipes/match';
+import { removeLikes } from '../swipes/tallies';
 import { without } from '../without';
 import { erasePlan } from './erase-plan';
 import { deleteMembership } from './membership';
 
 type Regrouping = { leavingIds?: string[]; removedIds?: string[]; waitFor?: number };
 
-/** Takes people out of every tally, and gives the likes that remain. */
+/** Takes people out of the tallies, and gives the likes that remain. */
 async function withdrawLikes(tx: Transaction, plan: Plan, userIds: string[]): Promise<Likes> {
-  const tallies = await read(tx, ...plan.placeIds.map((id) => docs.tally(plan.id, id)));
-  const likes: Likes = new Map();
-  plan.placeIds.forEach((placeId, index) => {
-    const before = tallies[index]?.likerIds ?? [];
-    const likerIds = without(before, userIds);
-    if (likerIds.length < before.length) tx.set(docs.tally(plan.id, placeId), { likerIds });
-    likes.set(placeId, likerIds);
-  });
+  // A plan has far fewer members than tallies.
+  const logs = await read(tx, ...plan.memberIds.map((id) => docs.swipes(plan.id, id)));
+  const likes: Likes = new Map(plan.placeIds.map((placeId) => [placeId, []]));
+  for (const log of logs.filter((each) => each !== undefined)) {
+    if (userIds.includes(log.userId)) removeLikes(tx, plan.id, likedIn(log), log.userId);
+    else for (const placeId of likedIn(log)) likes.get(placeId)?.push(log.userId);
+  }
   return likes;
 }
 
