@@ -1,17 +1,10 @@
 import { doc, setDoc } from 'firebase/firestore';
 
+import { askToBeFriends, befriend } from '../../dev/seed/befriend';
 import { newPerson } from './people';
 import { planWith } from './plans';
-import { profileOf } from './reading';
 
-export async function askToBeFriends(requester, addressee) {
-  return requester.call('addFriend', { code: (await profileOf(addressee)).inviteCode });
-}
-
-export async function befriend(requester, addressee) {
-  await askToBeFriends(requester, addressee);
-  await addressee.call('answerFriendRequest', { userId: requester.userId, accept: true });
-}
+export { askToBeFriends, befriend };
 
 export function block(owner, { userId, login }) {
   const ref = doc(owner.backend.db, `users/${owner.userId}/blocked/${userId}`);
