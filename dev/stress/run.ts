@@ -1,7 +1,7 @@
 // npm run stress -- [--seed <text>] [--rounds <count>]
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
@@ -70,5 +70,5 @@ function giveUp(): never {
   throw new Error('The stress run did not finish in time.');
 }
 
-setTimeout(giveUp, 10 * MINUTE + rounds * 5 * SECOND).unref();
+void sleep(10 * MINUTE + rounds * 5 * SECOND, null, { ref: false }).then(giveUp);
 void main();
