@@ -1,9 +1,10 @@
+import { eventFrom } from '../../dev/emulators/in-process';
 import { allLike, swipe } from '../../dev/emulators/planning';
 import { serverInProcess } from '../support/in-process';
 import { allPassEverything } from '../support/plans';
 
 const server = serverInProcess({ startsAt: '2027-01-11T00:00Z' });
-const { functions, send, db, read, planForTwo, eventFrom } = server;
+const { send, db, read, planForTwo } = server;
 
 let plan;
 let maya;
@@ -19,7 +20,7 @@ const finish = () => planEvent(() => allPassEverything([maya, theo], plan));
 const moveTo = (scheduledFor = '2027-01-15T19:30') =>
   planEvent(() => maya.call('updatePlan', { planId: plan.id, scheduledFor }));
 
-const deliver = (event) => functions.onPlanChanged.run(event);
+const deliver = (event) => server.deliver('onPlanChanged', event);
 const sentTo = ({ userId }) =>
   send.mock.calls.filter(([to]) => to === userId).map(([, payload]) => payload);
 const noticesOf = ({ userId }) => db.collection(`users/${userId}/notices`);
@@ -114,7 +115,7 @@ test('of two renames delivered out of order, the copies keep the current name', 
   const path = `users/${theo.userId}`;
   const rename = (displayName) => eventFrom(path, () => db.doc(path).update({ displayName }));
   const [first, second] = [await rename('Theodor'), await rename('Teo')];
-  await functions.onProfileChanged.run(second);
-  await functions.onProfileChanged.run(first);
+  await server.deliver('onProfileChanged', second);
+  await server.deliver('onProfileChanged', first);
   expect((await read(`plans/${plan.id}/members/${theo.userId}`)).displayName).toBe('Teo');
 });
