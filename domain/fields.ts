@@ -6,8 +6,9 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 /** Milliseconds since 1970, in UTC. */
 export const instantSchema = z.number();
 
-// Control characters and line separators, which would break a one-line label.
-const BREAKS = /[\s\p{Cc}]+/gu;
+// Control characters and line separators, which would break a one-line label, and the half of an
+// emoji that cutting text short can leave, which Firestore refuses to store.
+const BREAKS = /[\s\p{Cc}\p{Cs}]+/gu;
 
 /** One tidy line of a person's own words. Length is in code points, as the rules count it. */
 export function lineOfText(maxLength: number, whenEmpty: string): z.ZodString {

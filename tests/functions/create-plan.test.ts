@@ -47,6 +47,11 @@ test.each([
   expect(await refusalOf(planWith(1, choices))).toBe(reason);
 });
 
+test('a title cut short in the middle of an emoji is stored without the half', async () => {
+  const { plan } = await planWith(1, { title: 'Dinner 🎉🎉'.slice(0, -1) });
+  expect(plan.title).toBe('Dinner 🎉');
+});
+
 test('a double tap makes one plan', async () => {
   const maya = await newPerson('Maya');
   const request = planRequest();
