@@ -10,7 +10,7 @@ import { callInputs, type CallAnswer, type CallInput, type CallName } from '@dom
 
 import { refusal } from './refusal';
 
-export type Caller = { id: string; googlePicture: string | null };
+type Caller = { id: string; googlePicture: string | null };
 
 export type Callable = CallableFunction<unknown, unknown>;
 

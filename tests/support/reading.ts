@@ -8,7 +8,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-export async function readDoc(person, path) {
+async function readDoc(person, path) {
   return (await getDocFromServer(doc(person.backend.db, path))).data();
 }
 
