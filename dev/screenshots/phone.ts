@@ -1,0 +1,66 @@
+import type { Browser, Locator, Page } from 'playwright-core';
+
+import type { TestLogin } from '../test-logins';
+
+export const FOLDER = 'screenshots';
+
+const TALL = { width: 390, height: 844 };
+const SMALL = { width: 320, height: 568 };
+// Long enough for a spring, a fade or a photo to come to rest.
+const SETTLING_TIME = 450;
+
+/** One person's browser tab, dressed as a phone. */
+export type Phone = {
+  page: Page;
+  tap: (name: string | RegExp, role?: 'button' | 'radio' | 'checkbox' | 'tab') => Promise<void>;
+  type: (label: string, text: string) => Promise<void>;
+  see: (text: string | RegExp) => Promise<void>;
+  signIn: (login: TestLogin) => Promise<void>;
+  /** Waits for the text, then saves the screen in both schemes and both sizes. */
+  shoot: (name: string, onceShowing: string | RegExp) => Promise<void>;
+};
+
+let shotCount = 0;
+
+export async function openPhone(browser: Browser, address: string, onError: (message: string) => void): Promise<Phone> {
+  // New York is three hours ahead of the demo town, so the notes about zones show.
+  const context = await browser.newContext({ viewport: TALL, deviceScaleFactor: 2, locale: 'en-US', timezoneId: 'America/New_York' });
+  const page = await context.newPage();
+  page.setDefaultTimeout(60_000);
+  page.on('pageerror', (error) => onError(error.message));
+  page.on('console', (message) => {
+    // The browser itself logs every refused call, and the tour provokes some on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) onError(message.text());
+  });
+  // The first visit waits for the whole bundle to build.
+  await page.goto(address, { timeout: 600_000 });
+
+  const inFront = (locator: Locator): Locator => locator.filter({ visible: true }).last();
+  const see: Phone['see'] = (text) => inFront(page.getByText(text)).waitFor();
+  const tap: Phone['tap'] = (name, role = 'button') => inFront(page.getByRole(role, { name, exact: true })).click();
+
+  return {
+    page,
+    see,
+    tap,
+    type: (label, text) => inFront(page.getByRole('textbox', { name: label })).fill(text),
+    signIn: async (login) => {
+      await tap(/Continue with Google|Retry/);
+      await tap(login.name);
+    },
+    shoot: async (name, onceShowing) => {
+      await see(onceShowing);
+      shotCount += 1;
+      const file = `${String(shotCount).padStart(2, '0')}-${name}.png`;
+      for (const size of [SMALL, TALL]) {
+        await page.setViewportSize(size);
+        for (const colorScheme of ['dark', 'light'] as const) {
+          await page.emulateMedia({ colorScheme });
+          await page.waitForTimeout(SETTLING_TIME);
+          await page.screenshot({ path: `${FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}` });
+        }
+      }
+      console.log(file);
+    },
+  };
+}

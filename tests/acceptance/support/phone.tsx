@@ -1,0 +1,124 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, renderRouter } from 'expo-router/testing-library';
+import { disableNetwork } from 'firebase/firestore';
+import { getReactNativePersistence } from 'firebase/auth';
+import { randomUUID } from 'node:crypto';
+import { AppState, Linking } from 'react-native';
+
+import { signInWithGoogle } from '@/api/auth';
+import { MomentPicker } from '@/device/moment-picker';
+import { Pager } from '@/device/pager';
+import { TabBar } from '@/device/tab-bar';
+import { Providers } from '@/providers';
+
+import { TOWN_CENTER } from '../../../dev/demo-town/port-alder';
+import { disconnect } from '../../../dev/emulators/client';
+import { connectToEmulators } from '../../../dev/emulators/connect';
+import { fixedPosition } from '../../../dev/stand-ins/position';
+import { recordingGateway } from '../../../dev/stand-ins/push-gateway';
+import { idTokenFor } from '../../../dev/test-logins';
+import { networkOf } from './network';
+import { clockIn, TOWN_ZONE } from './town';
+
+const ExpoLinking = jest.requireMock('expo-linking');
+const asLink = (pathOrLink) => pathOrLink.replace(/^\//, 'yeswhere://');
+
+let running = null;
+
+async function quit() {
+  if (!running) return;
+  const { app, backend } = running;
+  running = null;
+  app.unmount();
+  await disconnect(backend);
+}
+
+export const wipeStorage = () => AsyncStorage.clear();
+
+afterEach(async () => {
+  await quit();
+  await wipeStorage();
+  jest.clearAllMocks();
+});
+
+function setAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  act(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
+/** A phone with the app installed. It keeps its storage and notifications from launch to launch. */
+export function newPhone(login, ownServices = {}) {
+  const appName = randomUUID();
+  const network = networkOf(login);
+  let reportConnection;
+
+  const services = {
+    getGoogleIdToken: async () => idTokenFor(login),
+    position: fixedPosition(TOWN_CENTER),
+    calendar: { add: jest.fn(async () => 'added') },
+    push: recordingGateway(),
+    clock: clockIn(TOWN_ZONE),
+    formats: () => ({ uses24Hours: false, monthFirst: true, usesMiles: false }),
+    watchConnection: (onChange) => {
+      reportConnection = onChange;
+      onChange(network.mode !== 'down');
+      return () => undefined;
+    },
+    share: jest.fn(async () => undefined),
+    applyAppearance: jest.fn(),
+    contactEmail: 'hello@example.test',
+    Pager,
+    MomentPicker,
+    TabBar,
+    ...ownServices,
+  };
+
+  async function launch({ link = '/', signedIn = false } = {}) {
+    await quit();
+    const backend = connectToEmulators({ appName, persistence: getReactNativePersistence(AsyncStorage) });
+    if (signedIn) await signInWithGoogle(backend, idTokenFor(login));
+    if (network.mode === 'down') await disableNetwork(backend.db);
+    jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(asLink(link));
+    Linking.getInitialURL.mockResolvedValue(asLink(link));
+    jest.spyOn(ExpoLinking, 'addEventListener');
+    const wrapper = ({ children }) => (
+      <Providers backend={backend} services={services}>
+        {children}
+      </Providers>
+    );
+    running = { backend, app: renderRouter('src/app', { wrapper, initialUrl: null }) };
+    // The router's helper turns fake timers on, and waits would then expire before the network answers.
+    act(() => jest.advanceTimersByTime(0));
+    jest.useRealTimers();
+  }
+
+  return {
+    ...services,
+    network,
+    launch,
+    quit,
+    path: () => running.app.getPathname(),
+    followLink: (url) => act(() => ExpoLinking.addEventListener.mock.lastCall[1]({ url })),
+    goToBackground: () => setAppState('background'),
+    comeToFront: () => setAppState('active'),
+    goOffline: async () => {
+      network.mode = 'down';
+      await disableNetwork(running.backend.db);
+      act(() => reportConnection(false));
+    },
+    goOnline: () => {
+      network.mode = 'up';
+      act(() => reportConnection(true));
+    },
+  };
+}
+
+/** The app, open on the phone of someone who has signed in before. */
+export async function openApp(person, { link, ...services } = {}) {
+  const phone = newPhone(person.login, services);
+  await phone.launch({ link, signedIn: true });
+  return phone;
+}
+
+export const openLobby = (person, plan, services) => openApp(person, { link: `/plans/${plan.id}`, ...services });
+export const openDeck = (person, plan, services) => openApp(person, { link: `/plans/${plan.id}/deck`, ...services });
