@@ -1,5 +1,6 @@
 // Stands in for native code that jest-expo leaves out. None of the app's own modules is mocked.
 import 'react-native-gesture-handler/jestSetup';
+import 'expo-router/testing-library';
 
 import { Linking } from 'react-native';
 

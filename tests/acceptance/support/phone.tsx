@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { ExpoRoot, usePathname } from 'expo-router';
+import { act, getMockContext, render } from 'expo-router/testing-library';
 import { disableNetwork } from 'firebase/firestore';
 import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, View } from 'react-native';
 
 import { signInWithGoogle } from '@/api/auth';
 import { MomentPicker } from '@/device/moment-picker';
@@ -24,6 +25,14 @@ const ExpoLinking = jest.requireMock('expo-linking');
 const asLink = (pathOrLink) => pathOrLink.replace(/^\//, 'yeswhere://');
 
 let running = null;
+
+function PathProbe({ children }) {
+  return (
+    <View testID="path" nativeID={usePathname()}>
+      {children}
+    </View>
+  );
+}
 
 async function quit() {
   if (!running) return;
@@ -81,15 +90,13 @@ export function newPhone(login, ownServices = {}) {
     jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(asLink(link));
     Linking.getInitialURL.mockResolvedValue(asLink(link));
     jest.spyOn(ExpoLinking, 'addEventListener');
-    const wrapper = ({ children }) => (
+    // The router's own `renderRouter` turns fake timers on, and the network needs real ones.
+    const app = render(
       <Providers backend={backend} services={services}>
-        {children}
-      </Providers>
+        <ExpoRoot context={getMockContext('src/app')} wrapper={PathProbe} />
+      </Providers>,
     );
-    running = { backend, app: renderRouter('src/app', { wrapper, initialUrl: null }) };
-    // The router's helper turns fake timers on, and waits would then expire before the network answers.
-    act(() => jest.advanceTimersByTime(0));
-    jest.useRealTimers();
+    running = { backend, app };
   }
 
   return {
@@ -97,7 +104,7 @@ export function newPhone(login, ownServices = {}) {
     network,
     launch,
     quit,
-    path: () => running.app.getPathname(),
+    path: () => running.app.getByTestId('path').props.nativeID,
     followLink: (url) => act(() => ExpoLinking.addEventListener.mock.lastCall[1]({ url })),
     goToBackground: () => setAppState('background'),
     comeToFront: () => setAppState('active'),
