@@ -11,7 +11,8 @@ const phone = (platform) => ({
   testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
   moduleNameMapper: {
     ...aliases,
-    // The phone's build of Auth, which can keep a session in AsyncStorage.
+    // The builds that run on a phone, in place of Node's.
+    '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.rn.js',
     '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
   },
   resolver: 'react-native-worklets/jest/resolver',
@@ -22,6 +23,10 @@ const phone = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
   },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@firebase/firestore/))',
+    '/node_modules/@react-native/babel-preset/',
+  ],
   setupFilesAfterEnv: ['<rootDir>/tests/acceptance/support/native-modules.ts'],
 });
 

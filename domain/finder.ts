@@ -14,4 +14,3 @@ export function finderOf<Item extends Point>(items: Item[]): Finder<Item> {
   return ({ lng, lat }, withinKm, atMost = Infinity) =>
     around(index, lng, lat, atMost, withinKm).flatMap((position) => items[position] ?? []);
 }
-

@@ -10,7 +10,10 @@ test.each([
   ['Australia/Adelaide', '2027-01-15T19:30', '2027-01-15T09:00Z'],
   ['Pacific/Kiritimati', '2027-01-15T00:10', '2027-01-14T10:10Z'],
 ])('in %s, %s is %s', (name, wallTime, utc) => {
-  expect(resolveWallTime(zone2027(name), wallTime)).toEqual({ instant: Date.parse(utc), clockChange: null });
+  expect(resolveWallTime(zone2027(name), wallTime)).toEqual({
+    instant: Date.parse(utc),
+    clockChange: null,
+  });
 });
 
 test('a time that the clocks skip moves forward with them', () => {
@@ -29,7 +32,9 @@ test('a time that the clocks repeat means the first', () => {
 
 test('a half-hour zone changes its clocks on the exact minute', () => {
   const stJohns = zone2027('America/St_Johns');
-  const shown = ['2027-03-14T05:29Z', '2027-03-14T05:30Z'].map((utc) => wallTimeAt(stJohns, Date.parse(utc)));
+  const shown = ['2027-03-14T05:29Z', '2027-03-14T05:30Z'].map((utc) =>
+    wallTimeAt(stJohns, Date.parse(utc)),
+  );
 
   expect(shown).toEqual(['2027-03-14T01:59', '2027-03-14T03:00']);
 });

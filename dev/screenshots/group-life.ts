@@ -27,7 +27,11 @@ export async function makeFriends(phone: Phone, { maya, jun, priya }: Cast): Pro
 }
 
 export async function finishWithoutMatch(phone: Phone, { maya, jun, priya }: Cast): Promise<void> {
-  const plan = await newPlan(maya, { ...inTown, title: 'Something sweet', activityTypes: ['dessert'] });
+  const plan = await newPlan(maya, {
+    ...inTown,
+    title: 'Something sweet',
+    activityTypes: ['dessert'],
+  });
   await join(plan, jun);
   await swipe(jun, plan, 'pass', ...plan.placeIds);
   await phone.tap(/Something sweet/);
@@ -76,7 +80,11 @@ export async function browseAndSave(phone: Phone, { maya, jun, priya }: Cast): P
   await phone.shoot('plan-removed', 'You were removed');
   await phone.tap('Back to Plans');
 
-  await newPlan(maya, { ...inTown, title: 'Slow Saturday', activityTypes: ['restaurant', 'outdoor'] });
+  await newPlan(maya, {
+    ...inTown,
+    title: 'Slow Saturday',
+    activityTypes: ['restaurant', 'outdoor'],
+  });
   await phone.tap(/Slow Saturday/);
   await phone.tap('Start swiping');
   await passUntil(phone, 'Mrs. Abernathy');
@@ -91,7 +99,11 @@ export async function browseAndSave(phone: Phone, { maya, jun, priya }: Cast): P
   await phone.tap('Back');
   await phone.tap('Back');
 
-  const outdoors = await newPlan(priya, { ...inTown, title: 'Sunday outdoors', activityTypes: ['outdoor'] });
+  const outdoors = await newPlan(priya, {
+    ...inTown,
+    title: 'Sunday outdoors',
+    activityTypes: ['outdoor'],
+  });
   await priya.call('inviteFriends', { planId: outdoors.id, userIds: [maya.userId] });
   await phone.shoot('plans', 'Priya invited you');
 }

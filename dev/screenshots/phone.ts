@@ -22,22 +22,33 @@ export type Phone = {
 
 let shotCount = 0;
 
-export async function openPhone(browser: Browser, address: string, onError: (message: string) => void): Promise<Phone> {
+export async function openPhone(
+  browser: Browser,
+  address: string,
+  onError: (message: string) => void,
+): Promise<Phone> {
   // New York is three hours ahead of the demo town, so the notes about zones show.
-  const context = await browser.newContext({ viewport: TALL, deviceScaleFactor: 2, locale: 'en-US', timezoneId: 'America/New_York' });
+  const context = await browser.newContext({
+    viewport: TALL,
+    deviceScaleFactor: 2,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+  });
   const page = await context.newPage();
   page.setDefaultTimeout(60_000);
   page.on('pageerror', (error) => onError(error.message));
   page.on('console', (message) => {
     // The browser itself logs every refused call, and the tour provokes some on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) onError(message.text());
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
+      onError(message.text());
   });
   // The first visit waits for the whole bundle to build.
   await page.goto(address, { timeout: 600_000 });
 
   const inFront = (locator: Locator): Locator => locator.filter({ visible: true }).last();
   const see: Phone['see'] = (text) => inFront(page.getByText(text)).waitFor();
-  const tap: Phone['tap'] = (name, role = 'button') => inFront(page.getByRole(role, { name, exact: true })).click();
+  const tap: Phone['tap'] = (name, role = 'button') =>
+    inFront(page.getByRole(role, { name, exact: true })).click();
 
   return {
     page,
@@ -57,7 +68,9 @@ export async function openPhone(browser: Browser, address: string, onError: (mes
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(SETTLING_TIME);
-          await page.screenshot({ path: `${FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}` });
+          await page.screenshot({
+            path: `${FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}`,
+          });
         }
       }
       console.log(file);

@@ -7,11 +7,17 @@ import { firstRun, joinPlan, makePlan, swipeToMatch } from './first-plan';
 import { browseAndSave, finishWithoutMatch, lookAround, makeFriends } from './group-life';
 import { openPhone } from './phone';
 
-const STAY_OFF_THE_NETWORK = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic'];
+const STAY_OFF_THE_NETWORK = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+];
 
 /** Visits every screen of the preview at that address, and gives the errors that it logged. */
 export async function tour(address: string): Promise<string[]> {
-  const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
   const browser = await chromium.launch({ executablePath, args: STAY_OFF_THE_NETWORK });
   const errors = new Set<string>();
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Failure } from '@/api/failure';
 import { openSavedData, type KeyValueStorage } from '@/api/saved-data';
-import { createSwipeQueue, type SwipeQueue } from '@/deck/swipe-queue';
+import { createSwipeQueue, type SwipeQueue } from '@/swipes/swipe-queue';
 import type { CallAnswer, CallInput } from '@domain/calls';
 
 import type { Client } from '../emulators/client';

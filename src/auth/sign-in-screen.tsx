@@ -13,7 +13,7 @@ import { Column, Row } from '@/components/layout';
 import { LightStatusBar } from '@/components/light-status-bar';
 import { Page } from '@/components/page';
 import { useServices } from '@/device/services';
-import { ArtworkFan } from '@/places/artwork-fan';
+import { ArtworkFan, typical } from '@/places/artwork-fan';
 import { useRoom } from '@/theme/look';
 import { iconSizes, sizes } from '@/theme/measures';
 
@@ -77,7 +77,7 @@ export function SignInScreen(): ReactNode {
       <LightStatusBar />
       <Column fill gap={short ? 'xs' : 'xl'} style={styles.pitch}>
         <ArtworkFan
-          categories={['bar', 'restaurant', 'outdoor']}
+          subjects={[typical('bar'), typical('restaurant'), typical('outdoor')]}
           height={short ? sizes.smallFan : sizes.largeFan}
         />
         <Column gap="md">

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/device/app-status';
 import { moods, type Mood } from '@/theme/colors';
-import { useColors } from '@/theme/look';
+import { useColors, useRoom } from '@/theme/look';
 import { corners, space } from '@/theme/measures';
 
 import { AppText } from './app-text';
@@ -15,16 +15,21 @@ export type CalloutProps = { mood: Mood; title: string; detail?: string; icon?: 
 
 export function Callout({ mood, title, detail, icon }: CalloutProps): ReactNode {
   const colors = useColors();
+  const { short } = useRoom();
   const { text, wash } = moods[mood];
   return (
-    <Row gap="md" accessible style={[styles.callout, { backgroundColor: colors[wash] }]}>
+    <Row
+      gap="md"
+      accessible
+      style={[styles.callout, short && styles.tight, { backgroundColor: colors[wash] }]}
+    >
       {icon && <Icon name={icon} color={text} />}
       <Column fill>
-        <AppText variant={detail ? 'strong' : 'label'} color={text}>
+        <AppText variant={detail && !short ? 'strong' : 'label'} color={text}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="detail" color="secondary">
+          <AppText variant={short ? 'fine' : 'detail'} color="secondary">
             {detail}
           </AppText>
         ) : null}
@@ -48,4 +53,5 @@ export function OfflineBanner({ detail }: { detail: string }): ReactNode {
 
 const styles = StyleSheet.create({
   callout: { paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: corners.card },
+  tight: { paddingVertical: space.sm },
 });

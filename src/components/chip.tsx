@@ -44,6 +44,11 @@ const useLook = defineLook((colors) => ({
     borderRadius: corners.round,
     backgroundColor: colors.quiet,
   },
-  withPicture: { paddingLeft: space.sm },
+  withPicture: {
+    flexGrow: 1,
+    minHeight: sizes.control,
+    paddingLeft: space.sm,
+    paddingRight: space.sm,
+  },
   chosen: { backgroundColor: colors.brand },
 }));

@@ -6,7 +6,7 @@ import { corners, sizes, space } from '@/theme/measures';
 import { largestScale, textStyles } from '@/theme/typography';
 
 import { AppText } from './app-text';
-import { Remark } from './icon-line';
+import { Remark } from './remark';
 import { Column, Row } from './layout';
 import { useAnnouncement } from './use-announcement';
 

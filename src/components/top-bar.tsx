@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useRoom } from '@/theme/look';
 import { sizes } from '@/theme/measures';
 
 import { AppText } from './app-text';
@@ -12,10 +13,16 @@ type Props = { title: string; trailing?: ReactNode };
 
 /** The top of an inner screen. */
 export function TopBar({ title, trailing }: Props): ReactNode {
+  const { narrow } = useRoom();
   return (
     <Row gap="md">
       <RoundButton label="Back" icon="chevron-left" onPress={goBack} />
-      <AppText role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant={narrow ? 'section' : 'title'}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {trailing}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Remark } from '@/components/icon-line';
+import { Remark } from '@/components/remark';
 import { counted } from '@/components/wording';
 import { useIsOnline } from '@/device/app-status';
 import { PrivacyPromise } from '@/plans/privacy-promise';

@@ -70,6 +70,11 @@ function OpenDeck({ plan }: PlanProps): ReactNode {
     );
   }
   return (
-    <FinishedDeck plan={plan} swipes={swipes.data} onLookAgain={() => setLookingAgain(true)} />
+    <FinishedDeck
+      plan={plan}
+      deck={deck.data}
+      swipes={swipes.data}
+      onLookAgain={() => setLookingAgain(true)}
+    />
   );
 }

@@ -10,10 +10,12 @@ import { RoundButton } from '@/components/round-button';
 import { TopBar } from '@/components/top-bar';
 import { useAnnouncement } from '@/components/use-announcement';
 import { counted } from '@/components/wording';
+import { ArtworkFan } from '@/places/artwork-fan';
 import { NewRoundButton } from '@/plans/new-round-button';
 import { waitingOnCount } from '@/plans/plan-words';
 import type { PlanProps } from '@/plans/with-plan';
 import { useSwipeQueue } from '@/swipes/swipe-queue-provider';
+import type { Place } from '@domain/place';
 import { finishedWithoutMatch, type Plan } from '@domain/plan';
 import type { Swipe } from '@domain/swipes';
 
@@ -44,9 +46,9 @@ function outlook(plan: Plan, userId: string): { icon: IconName; title: string; d
   };
 }
 
-type Props = PlanProps & { swipes: Swipe[]; onLookAgain: () => void };
+type Props = PlanProps & { deck: Place[]; swipes: Swipe[]; onLookAgain: () => void };
 
-export function FinishedDeck({ plan, swipes, onLookAgain }: Props): ReactNode {
+export function FinishedDeck({ plan, deck, swipes, onLookAgain }: Props): ReactNode {
   const { userId } = useAccount();
   const queue = useSwipeQueue();
   const words = outlook(plan, userId);
@@ -90,7 +92,8 @@ export function FinishedDeck({ plan, swipes, onLookAgain }: Props): ReactNode {
         </>
       }
     >
-      <EmptyState {...words} />
+      {/* The deck's first cards, so that a glance at this screen gives no like away. */}
+      <EmptyState {...words} picture={<ArtworkFan subjects={deck.slice(0, 3)} />} />
       <Stragglers plan={plan} />
     </Page>
   );

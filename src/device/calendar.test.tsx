@@ -11,7 +11,13 @@ jest.mock('expo-calendar/src/ExpoCalendar', () => {
     }
   }
   const unused = class {};
-  return { requestCalendarPermissions: jest.fn(), ExpoCalendar, ExpoCalendarEvent: unused, ExpoCalendarAttendee: unused, ExpoCalendarReminder: unused };
+  return {
+    requestCalendarPermissions: jest.fn(),
+    ExpoCalendar,
+    ExpoCalendarEvent: unused,
+    ExpoCalendarAttendee: unused,
+    ExpoCalendarReminder: unused,
+  };
 });
 
 const native = jest.requireMock('expo-calendar/src/ExpoCalendar');
@@ -46,7 +52,13 @@ test("the event goes into the person's main calendar", async () => {
   expect(calendars.map(({ events }) => events)).toMatchObject([
     [],
     [],
-    [{ title: 'Osteria Marea', startDate: '2027-01-16T03:30:00.000Z', timeZone: 'America/Los_Angeles' }],
+    [
+      {
+        title: 'Osteria Marea',
+        startDate: '2027-01-16T03:30:00.000Z',
+        timeZone: 'America/Los_Angeles',
+      },
+    ],
   ]);
 });
 

@@ -40,7 +40,9 @@ test("the exchange proves itself with the request's verifier", async () => {
   await getIdToken();
 
   const verifier = new URLSearchParams(fetch.mock.lastCall[1].body).get('code_verifier');
-  expect(createHash('sha256').update(verifier).digest('base64url')).toBe(askedOfGoogle().get('code_challenge'));
+  expect(createHash('sha256').update(verifier).digest('base64url')).toBe(
+    askedOfGoogle().get('code_challenge'),
+  );
 });
 
 test.each(['cancel', 'dismiss'])('a %s gives no token', async (type) => {

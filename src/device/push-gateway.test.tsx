@@ -13,12 +13,18 @@ beforeEach(() => {
   jest.resetAllMocks();
   scheduled = [];
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
-  Notifications.scheduleNotificationAsync.mockImplementation(async (request) => scheduled.push(request));
-  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () => scheduled.splice(0));
+  Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
+    scheduled.push(request),
+  );
+  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
+    scheduled.splice(0),
+  );
 });
 
 function launchByTapping(data) {
-  Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } });
+  Notifications.getLastNotificationResponse.mockReturnValue({
+    notification: { request: { content: { data } } },
+  });
   Notifications.clearLastNotificationResponse.mockImplementation(() =>
     Notifications.getLastNotificationResponse.mockReturnValue(null),
   );
@@ -41,7 +47,10 @@ test('nothing is shown without permission', async () => {
 });
 
 test('of two overlapping changes to the reminders, the later stands', async () => {
-  await Promise.all([pushGateway.setReminders([reminder('old')]), pushGateway.setReminders([reminder('new')])]);
+  await Promise.all([
+    pushGateway.setReminders([reminder('old')]),
+    pushGateway.setReminders([reminder('new')]),
+  ]);
 
   expect(scheduled).toMatchObject([{ identifier: 'new', trigger: { type: 'date', date: 5000 } }]);
 });

@@ -2,28 +2,35 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { defineLook } from '@/theme/look';
-import { corners, space } from '@/theme/measures';
+import { corners, sizes, space } from '@/theme/measures';
 import type { Category } from '@domain/categories';
+import type { ArtworkSubject } from '@domain/place';
 
 import { PlaceArtwork } from './artwork/place-artwork';
 
 const TILT_DEGREES = 11;
 const CARD_SHAPE = 4 / 5;
 
-export function CategoryArtwork({ category }: { category: Category }): ReactNode {
-  return <PlaceArtwork subject={{ id: category, category, kind: null, cuisines: [] }} />;
+const typicalDetails: Partial<Record<Category, Partial<ArtworkSubject>>> = {
+  restaurant: { cuisines: ['pizza'] },
+  bar: { kind: 'Cocktail bar' },
+};
+
+/** A subject whose artwork stands for a whole category. */
+export function typical(category: Category): ArtworkSubject {
+  return { id: category, category, kind: null, cuisines: [], ...typicalDetails[category] };
 }
 
-type Props = { categories: [Category, Category, Category]; height: number };
+type Props = { subjects: ArtworkSubject[]; height?: number };
 
-/** Three cards held like a hand, for screens that have no place of their own to show. */
-export function ArtworkFan({ categories, height }: Props): ReactNode {
+/** A few cards, held like a hand. */
+export function ArtworkFan({ subjects, height = sizes.smallFan }: Props): ReactNode {
   const styles = useLook();
   const width = height * CARD_SHAPE;
   return (
     <View aria-hidden style={styles.fan}>
-      {categories.map((category, index) => {
-        const side = index - 1;
+      {subjects.map((subject, index) => {
+        const side = index - (subjects.length - 1) / 2;
         const held = {
           width,
           height,
@@ -35,9 +42,9 @@ export function ArtworkFan({ categories, height }: Props): ReactNode {
           ],
         };
         return (
-          <View key={category} style={[styles.card, held]}>
+          <View key={subject.id} style={[styles.card, held]}>
             <View style={styles.picture}>
-              <CategoryArtwork category={category} />
+              <PlaceArtwork subject={subject} />
             </View>
           </View>
         );

@@ -3,7 +3,10 @@ import { hoursSentence, hoursWords } from './hours-words';
 import { weekTable } from './week-table';
 
 const [MONDAY, FRIDAY, SATURDAY, SUNDAY] = [0, 4, 5, 6];
-const opening = (day, from, to) => ({ opens: (day * 24 + from) * 60, closes: (day * 24 + to) * 60 });
+const opening = (day, from, to) => ({
+  opens: (day * 24 + from) * 60,
+  closes: (day * 24 + to) * 60,
+});
 
 const withBreak = [opening(FRIDAY, 12, 14.5), opening(FRIDAY, 18, 23), opening(SATURDAY, 9, 15)];
 const lateBar = [opening(FRIDAY, 18, 26)];
@@ -28,7 +31,9 @@ describe('hours, judged now', () => {
   });
 
   test('follow a 24-hour phone', () => {
-    expect(hoursWords(withBreak, { at: '2027-01-15T19:00', planned: false }, EUROPE).headline).toBe('Open until 23:00');
+    expect(hoursWords(withBreak, { at: '2027-01-15T19:00', planned: false }, EUROPE).headline).toBe(
+      'Open until 23:00',
+    );
   });
 });
 
@@ -67,6 +72,10 @@ describe("the week's table", () => {
   test("carries a long weekend over the week's end", () => {
     const lines = linesOf([opening(SATURDAY, 10, 54)]);
 
-    expect([lines[SATURDAY], lines[SUNDAY], lines[MONDAY]]).toEqual(['10 AM – 12 AM', 'Open 24 hours', '12 AM – 6 AM']);
+    expect([lines[SATURDAY], lines[SUNDAY], lines[MONDAY]]).toEqual([
+      '10 AM – 12 AM',
+      'Open 24 hours',
+      '12 AM – 6 AM',
+    ]);
   });
 });

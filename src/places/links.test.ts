@@ -4,12 +4,14 @@ test.each(['https://example.com/menu', 'HTTP://example.com'])('%s is a website',
   expect(websiteLink(text)).toBe(text);
 });
 
-test.each(['javascript:alert(1)', 'intent://scan#Intent;end', 'yeswhere://join/K7RM4X', 'file:///etc/hosts'])(
-  '%s is not a website',
-  (text) => {
-    expect(websiteLink(text)).toBeNull();
-  },
-);
+test.each([
+  'javascript:alert(1)',
+  'intent://scan#Intent;end',
+  'yeswhere://join/K7RM4X',
+  'file:///etc/hosts',
+])('%s is not a website', (text) => {
+  expect(websiteLink(text)).toBeNull();
+});
 
 test.each([
   ['+598 2901-1234', 'tel:+59829011234'],

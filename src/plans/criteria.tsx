@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Fact } from '@/components/icon-line';
-import { Column } from '@/components/layout';
+import { AppText } from '@/components/app-text';
+import { Icon, type IconName } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
 import { dotted } from '@/components/wording';
 import { useFormats } from '@/device/use-formats';
 import { useNow } from '@/device/use-now';
@@ -9,7 +10,25 @@ import { categoryNames } from '@domain/categories';
 import type { Plan } from '@domain/plan';
 
 import { radiusWords, whenWords, type Timed } from './plan-words';
-import { ZoneRemark } from './when/zone-remark';
+import { useZoneNote } from './when/zone-remark';
+
+type FactProps = { icon: IconName; text: string; note?: string | null };
+
+function Fact({ icon, text, note }: FactProps): ReactNode {
+  return (
+    <Row gap="md">
+      <Icon name={icon} color="secondary" />
+      <Column fill>
+        <AppText>{text}</AppText>
+        {note ? (
+          <AppText variant="detail" color="secondary">
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}
 
 type Props = { plan: Timed & Pick<Plan, 'locationLabel' | 'radiusKm' | 'activityTypes'> };
 
@@ -17,9 +36,10 @@ type Props = { plan: Timed & Pick<Plan, 'locationLabel' | 'radiusKm' | 'activity
 export function Criteria({ plan }: Props): ReactNode {
   const now = useNow();
   const formats = useFormats();
+  const zoneNote = useZoneNote(plan.area, plan.scheduledAt);
   return (
     <Column gap="sm">
-      <Fact icon="calendar" text={whenWords(plan, now, formats)} />
+      <Fact icon="calendar" text={whenWords(plan, now, formats)} note={zoneNote} />
       <Fact
         icon="map-pin"
         text={dotted(plan.locationLabel, `within ${radiusWords(plan.radiusKm, formats)}`)}
@@ -28,7 +48,6 @@ export function Criteria({ plan }: Props): ReactNode {
         icon="tag"
         text={plan.activityTypes.map((type) => categoryNames[type].many).join(', ')}
       />
-      <ZoneRemark area={plan.area} instant={plan.scheduledAt} />
     </Column>
   );
 }

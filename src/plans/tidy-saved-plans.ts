@@ -1,5 +1,5 @@
 import type { SavedData } from '@/api/saved-data';
-import type { SwipeQueue } from '@/deck/swipe-queue';
+import type { SwipeQueue } from '@/swipes/swipe-queue';
 import type { Plan } from '@domain/plan';
 
 const PLAN_ID_IN_KEY = /^(?:plans|planPlaces)\/([^/]+)/;

@@ -6,7 +6,7 @@ import { useAccount } from '@/api/account';
 import { call } from '@/api/call';
 import { showToast } from '@/components/toast';
 
-import { createSwipeQueue, type FinalReason, type SwipeQueue } from '../deck/swipe-queue';
+import { createSwipeQueue, type FinalReason, type SwipeQueue } from './swipe-queue';
 
 const SwipeQueueContext = createContext<SwipeQueue | null>(null);
 

@@ -7,7 +7,14 @@ import { limits } from '@domain/limits';
 import { swipesSoFar } from './own-swipes';
 import { createSwipeQueue } from './swipe-queue';
 
-const emptyLog = (planId, fields) => ({ planId, userId: 'maya', entries: [], operationIds: [], createdAt: 1, ...fields });
+const emptyLog = (planId, fields) => ({
+  planId,
+  userId: 'maya',
+  entries: [],
+  operationIds: [],
+  createdAt: 1,
+  ...fields,
+});
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => storage.clear());
@@ -16,7 +23,11 @@ const settle = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds)
 
 async function launch() {
   let ids = 0;
-  const phone = { online: true, send: jest.fn().mockResolvedValue({ result: 'saved' }), onTooLate: jest.fn() };
+  const phone = {
+    online: true,
+    send: jest.fn().mockResolvedValue({ result: 'saved' }),
+    onTooLate: jest.fn(),
+  };
   const queue = createSwipeQueue({
     ...phone,
     saved: await openSavedData(storage, 'maya', jest.fn()),
@@ -26,7 +37,10 @@ async function launch() {
   queue.acceptServerCopy(emptyLog('dinner'));
   return Object.assign(phone, {
     queue,
-    batches: () => phone.send.mock.calls.map(([{ operations }]) => operations.map((op) => `${op.action} ${op.placeId}`)),
+    batches: () =>
+      phone.send.mock.calls.map(([{ operations }]) =>
+        operations.map((op) => `${op.action} ${op.placeId}`),
+      ),
     shown: () => swipesSoFar(queue.store.getState().dinner).map(({ placeId }) => placeId),
     reconnect: () => {
       phone.online = true;
@@ -56,20 +70,23 @@ test('after a failure, it sends again from the oldest unacknowledged swipe', asy
   expect(batches()).toEqual([['like a'], ['like a', 'pass b']]);
 });
 
-test.each(['unreachable', 'signed-out', 'bad-input'])('%s is retried at doubling intervals, up to 30 seconds', async (reason) => {
-  const { queue, send } = await launch();
-  const start = Date.now();
-  const seconds = [];
-  send.mockImplementation(async () => {
-    seconds.push((Date.now() - start) / 1000);
-    throw new Failure(reason);
-  });
+test.each(['unreachable', 'signed-out', 'bad-input'])(
+  '%s is retried at doubling intervals, up to 30 seconds',
+  async (reason) => {
+    const { queue, send } = await launch();
+    const start = Date.now();
+    const seconds = [];
+    send.mockImplementation(async () => {
+      seconds.push((Date.now() - start) / 1000);
+      throw new Failure(reason);
+    });
 
-  queue.add('dinner', 'a', 'like');
-  await settle(100_000);
+    queue.add('dinner', 'a', 'like');
+    await settle(100_000);
 
-  expect(seconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
-});
+    expect(seconds).toEqual([0, 1, 3, 7, 15, 31, 61, 91]);
+  },
+);
 
 test('resuming does not sit out the backoff', async () => {
   const { queue, send, reconnect } = await launch();
@@ -108,7 +125,8 @@ test('a swipe that may have arrived is undone on the server', async () => {
 test('no batch is over the limit', async () => {
   const phone = await launch();
   phone.online = false;
-  for (let count = 0; count <= limits.swipeBatchSize; count += 1) phone.queue.add('dinner', 'a', 'pass');
+  for (let count = 0; count <= limits.swipeBatchSize; count += 1)
+    phone.queue.add('dinner', 'a', 'pass');
   await settle();
 
   await phone.reconnect();
@@ -125,7 +143,10 @@ test("one plan's failure does not hold up another", async () => {
   queue.add('brunch', 'b', 'like');
   await settle();
 
-  expect(queue.store.getState()).toMatchObject({ dinner: { pending: [{}] }, brunch: { pending: [] } });
+  expect(queue.store.getState()).toMatchObject({
+    dinner: { pending: [{}] },
+    brunch: { pending: [] },
+  });
 });
 
 test('swipes for a plan that the person is no longer in are not tried again', async () => {
@@ -159,8 +180,14 @@ test('rejoining a plan starts from its first card', async () => {
 });
 
 test('a queue stored in format 1 is sent', async () => {
-  const value = { confirmed: emptyLog('dinner'), pending: [{ id: 'earlier', placeId: 'a', action: 'like' }] };
-  await storage.setItem('yeswhere/users/maya/swipe-queue/dinner', JSON.stringify({ version: 1, value }));
+  const value = {
+    confirmed: emptyLog('dinner'),
+    pending: [{ id: 'earlier', placeId: 'a', action: 'like' }],
+  };
+  await storage.setItem(
+    'yeswhere/users/maya/swipe-queue/dinner',
+    JSON.stringify({ version: 1, value }),
+  );
   const { reconnect, batches } = await launch();
 
   await reconnect();

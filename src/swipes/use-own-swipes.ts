@@ -5,7 +5,7 @@ import { ownSwipesFeed } from '@/api/plans';
 import { useListener, type Live } from '@/api/use-feed';
 import type { Swipe } from '@domain/swipes';
 
-import { swipesSoFar } from '../deck/own-swipes';
+import { swipesSoFar } from './own-swipes';
 import { useSwipeQueue } from './swipe-queue-provider';
 
 /** This person's swipes in a plan, the unsent ones included. */

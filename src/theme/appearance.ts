@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -11,10 +11,18 @@ const STORAGE_KEY = 'yeswhere/appearance';
 const appearanceSchema = z.enum(['system', 'light', 'dark']).catch('system');
 export type AppearanceChoice = z.infer<typeof appearanceSchema>;
 
-export const useAppearance = create<{ choice: AppearanceChoice; loaded: boolean }>(() => ({
+type AppearanceState = { choice: AppearanceChoice; system: Scheme; loaded: boolean };
+
+const systemScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useAppearance = create<AppearanceState>(() => ({
   choice: 'system',
+  system: systemScheme(),
   loaded: false,
 }));
+
+// One listener for the whole app, where `useColorScheme` would add one for every piece of text.
+Appearance.addChangeListener(() => useAppearance.setState({ system: systemScheme() }));
 
 export async function loadAppearance(): Promise<void> {
   const stored = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
@@ -27,8 +35,5 @@ export async function chooseAppearance(choice: AppearanceChoice): Promise<void> 
 }
 
 export function useScheme(): Scheme {
-  const system = useColorScheme();
-  const choice = useAppearance((state) => state.choice);
-  if (choice !== 'system') return choice;
-  return system === 'dark' ? 'dark' : 'light';
+  return useAppearance(({ choice, system }) => (choice === 'system' ? system : choice));
 }

@@ -51,7 +51,7 @@ const dark: Colors = {
   harmWash: '#38211F',
   heart: '#F28CAA',
   star: '#E3BC6E',
-  lift: '0 0 0 1px rgba(255, 255, 255, 0.04), 0 2px 6px rgba(0, 0, 0, 0.3)',
+  lift: '0 0 0 1px rgba(255, 255, 255, 0.07), 0 2px 6px rgba(0, 0, 0, 0.3)',
 };
 
 export const colorSets: Record<Scheme, Colors> = { light, dark };

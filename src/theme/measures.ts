@@ -21,7 +21,7 @@ export const sizes = {
   picture: 280,
   smallFan: 120,
   largeFan: 170,
-  qrCode: 200,
+  figure: 200,
   /** Below this height, screens drop what is only nice to have. */
   shortScreen: 640,
   /** Below this width, buttons that share a row lose their icons or stack. */

@@ -8,7 +8,6 @@ import { Row } from '@/components/layout';
 import { Chevron } from '@/components/list-row';
 import { TappablePanel } from '@/components/panel';
 import { showToast } from '@/components/toast';
-import { dotted } from '@/components/wording';
 import { feel } from '@/device/haptics';
 import { PictureRow } from '@/places/picture-row';
 import { PlacePicture } from '@/places/place-picture';
@@ -59,7 +58,7 @@ export function SavedRow({ item }: { item: WishlistItem }): ReactNode {
         <PictureRow
           picture={<PlacePicture place={place} />}
           title={place.name}
-          lines={[kindWords(place), dotted(place.address, area.name)]}
+          lines={[kindWords(place), place.address ?? area.name]}
           trailing={<Chevron />}
         />
       </TappablePanel>

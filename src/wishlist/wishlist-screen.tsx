@@ -11,8 +11,7 @@ import { PageFrame } from '@/components/page';
 import { PageList } from '@/components/page-list';
 import { TabTitle } from '@/components/top-bar';
 import { useWasVisited } from '@/components/use-was-visited';
-import { ArtworkFan } from '@/places/artwork-fan';
-import { sizes } from '@/theme/measures';
+import { ArtworkFan, typical } from '@/places/artwork-fan';
 
 import { SavedRow } from './saved-row';
 import { useWishlist } from './wishlist-provider';
@@ -46,7 +45,7 @@ export function WishlistScreen(): ReactNode {
             <EmptyState
               icon="heart"
               picture={
-                <ArtworkFan categories={['cafe', 'dessert', 'arts']} height={sizes.smallFan} />
+                <ArtworkFan subjects={[typical('cafe'), typical('dessert'), typical('arts')]} />
               }
               title="Tap the heart on any place to save it."
               detail="Only you see your Wishlist, and saving a place doesn't count as a yes."

@@ -50,7 +50,9 @@ test('a moved date offers to add the new time', async () => {
   await tap('Add the new time');
 
   await see('In your calendar');
-  expect(phone.calendar.add.mock.lastCall[0].startDate.getTime()).toBe(instantInTown(fridayAt('21:00')));
+  expect(phone.calendar.add.mock.lastCall[0].startDate.getTime()).toBe(
+    instantInTown(fridayAt('21:00')),
+  );
 });
 
 test('a denied permission shows a toast that leads to Settings', async () => {

@@ -52,8 +52,11 @@ test("the next card's photos are fetched ahead, from an address that serves them
 
 test('artwork takes the place of a photo that fails', async () => {
   const { card } = await openCard(OSTERIA);
-  const artworkIds = () => screen.UNSAFE_queryAllByType(PlaceArtwork).map(({ props }) => props.subject.id);
-  const photo = screen.UNSAFE_getAllByType(Image).find(({ props }) => props.source.uri.endsWith(card.photoUrls[0]));
+  const artworkIds = () =>
+    screen.UNSAFE_queryAllByType(PlaceArtwork).map(({ props }) => props.subject.id);
+  const photo = screen
+    .UNSAFE_getAllByType(Image)
+    .find(({ props }) => props.source.uri.endsWith(card.photoUrls[0]));
   expect(artworkIds()).not.toContain(OSTERIA);
 
   fireEvent(photo, 'error');

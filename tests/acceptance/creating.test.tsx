@@ -55,7 +55,10 @@ test('acceptance 10, location denied: current location is disabled and an addres
   await saveRestaurantPlan();
 
   const [plan] = await plansOf(maya);
-  expect(plan).toMatchObject({ locationLabel: 'Avenida 18 de Julio', area: { name: 'Montevideo' } });
+  expect(plan).toMatchObject({
+    locationLabel: 'Avenida 18 de Julio',
+    area: { name: 'Montevideo' },
+  });
 });
 
 test('a phone outside every area is told so and offered the areas', async () => {

@@ -143,7 +143,9 @@ test('unblocking removes the block', async () => {
 
   await tap('Unblock Theo');
 
-  await eventually(async () => expect(await readList(maya, `users/${maya.userId}/blocked`)).toEqual([]));
+  await eventually(async () =>
+    expect(await readList(maya, `users/${maya.userId}/blocked`)).toEqual([]),
+  );
 });
 
 describe('an invite', () => {

@@ -117,7 +117,10 @@ test('an upcoming match leads Plans, with a countdown', async () => {
   await tap('Close');
 
   await see(/7:30 PM · in \d+ days$/);
-  expect(allText().filter((text) => ['Sooner', 'Osteria Marea'].includes(text))).toEqual(['Osteria Marea', 'Sooner']);
+  expect(allText().filter((text) => ['Sooner', 'Osteria Marea'].includes(text))).toEqual([
+    'Osteria Marea',
+    'Sooner',
+  ]);
 });
 
 test('Directions opens the maps app at the matched place', async () => {

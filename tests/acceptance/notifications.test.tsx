@@ -16,7 +16,8 @@ import { fridayAt, instantInTown, matchedPlan, OSTERIA, townPlan } from './suppo
 
 const allowed = () => ({ push: recordingGateway('granted') });
 
-const expectShown = (phone, messages) => eventually(() => expect(phone.push.record.shown).toMatchObject(messages));
+const expectShown = (phone, messages) =>
+  eventually(() => expect(phone.push.record.shown).toMatchObject(messages));
 
 const expectRemindersAt = (phone, instants) =>
   eventually(() => expect(phone.push.record.reminders.map(({ at }) => at)).toEqual(instants));
@@ -44,7 +45,9 @@ test('acceptance 5, match: a phone in the background gets a notification', async
 
   await allLike(members, plan, OSTERIA);
 
-  await expectShown(phone, [{ title: "It's a match", body: 'Everyone in Friday dinner said yes to Osteria Marea.' }]);
+  await expectShown(phone, [
+    { title: "It's a match", body: 'Everyone in Friday dinner said yes to Osteria Marea.' },
+  ]);
 });
 
 test('a match made in the background is revealed on return', async () => {
@@ -86,7 +89,9 @@ test('tapping the news of a moved date opens the plan', async () => {
   const { plan, maya, theo } = await townPlan(2);
   const phone = await openApp(theo, allowed());
   await maya.call('updatePlan', { planId: plan.id, scheduledFor: fridayAt('20:00') });
-  await expectShown(phone, [{ body: expect.stringMatching(/^The time is now Fri, \w+ \d+ at 8:00 PM\.$/) }]);
+  await expectShown(phone, [
+    { body: expect.stringMatching(/^The time is now Fri, \w+ \d+ at 8:00 PM\.$/) },
+  ]);
 
   act(() => phone.push.tap(phone.push.record.shown[0]));
 

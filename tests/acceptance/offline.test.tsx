@@ -25,7 +25,11 @@ test('acceptance 9, offline swiping: five swipes are kept, then stored in order'
   expect(await readSwipes(maya, plan)).toEqual([]);
   phone.goOnline();
 
-  await expectStored(maya, plan, likes.map((liked, index) => ({ placeId: cards[index].id, liked })));
+  await expectStored(
+    maya,
+    plan,
+    likes.map((liked, index) => ({ placeId: cards[index].id, liked })),
+  );
 });
 
 test('a cold start with no network reaches the deck at the right card', async () => {
@@ -84,7 +88,11 @@ test('a lost reply doubles nothing', async () => {
 });
 
 test('swipes that waited past the end of their plan are dropped, with a word', async () => {
-  const { phone, plan, maya } = await likeFirstCardOffline();
+  const { plan, maya, theo } = await townPlan(2);
+  const phone = await openDeck(theo, plan);
+  await see('Like');
+  await phone.goOffline();
+  await tap('Like');
   await maya.call('closePlan', { planId: plan.id });
 
   phone.goOnline();

@@ -12,7 +12,8 @@ import { matchedPlan } from './support/town';
 async function openPastWithClosedPlans(count) {
   const maya = await newPerson('Maya');
   const titles = Array.from({ length: count }, (_, index) => `Outing ${index + 1}`);
-  for (const title of titles) await maya.call('closePlan', { planId: (await newPlan(maya, { title })).id });
+  for (const title of titles)
+    await maya.call('closePlan', { planId: (await newPlan(maya, { title })).id });
   await openApp(maya, { link: '/past' });
   await see(titles.at(-1));
   return titles.reverse();

@@ -172,7 +172,10 @@ describe('a second look', () => {
     await tap('Like');
 
     await expectStored(maya, plan, [{ liked: false }, { liked: true }, { liked: false }]);
-    expect(await readMember(theo, plan, maya)).toMatchObject({ swipedCount: 3, finishedDeck: true });
+    expect(await readMember(theo, plan, maya)).toMatchObject({
+      swipedCount: 3,
+      finishedDeck: true,
+    });
   });
 
   test('restores the pass on undo', async () => {

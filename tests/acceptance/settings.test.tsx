@@ -16,7 +16,8 @@ import { townPlan } from './support/town';
 
 const link = '/settings';
 
-const expectProfile = (person, fields) => eventually(async () => expect(await profileOf(person)).toMatchObject(fields));
+const expectProfile = (person, fields) =>
+  eventually(async () => expect(await profileOf(person)).toMatchObject(fields));
 
 test('a new name is saved', async () => {
   const maya = await newPerson('Maya');
@@ -120,7 +121,10 @@ test('deleting the account ends at sign-in and hands its plan on', async () => {
 
   await see('Your account has been deleted.');
   await eventually(() => expect(phone.path()).toBe('/sign-in'));
-  expect(await readPlan(theo, plan)).toMatchObject({ ownerId: theo.userId, memberIds: [theo.userId] });
+  expect(await readPlan(theo, plan)).toMatchObject({
+    ownerId: theo.userId,
+    memberIds: [theo.userId],
+  });
 });
 
 test('an account deleted on another phone is signed out on this one', async () => {

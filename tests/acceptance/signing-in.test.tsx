@@ -38,7 +38,10 @@ test('a returning user goes straight to Plans', async () => {
 
 test('a failed sign-in shows an error, and Retry signs in', async () => {
   const login = newLogin('Noor');
-  const getGoogleIdToken = jest.fn().mockRejectedValueOnce(new Error('raw')).mockResolvedValue(idTokenFor(login));
+  const getGoogleIdToken = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('raw'))
+    .mockResolvedValue(idTokenFor(login));
   await newPhone(login, { getGoogleIdToken }).launch();
 
   await tap('Continue with Google');

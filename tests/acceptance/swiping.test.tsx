@@ -104,5 +104,7 @@ test('Plans shows the member count, progress and status of a plan', async () => 
   await openApp(maya);
 
   await see(`2/${cards.length}`);
-  expect(allText()).toEqual(expect.arrayContaining(['Friday dinner', 'Any time · 3 people', 'Your turn']));
+  expect(allText()).toEqual(
+    expect.arrayContaining(['Friday dinner', 'Any time · 3 people', 'Your turn']),
+  );
 });

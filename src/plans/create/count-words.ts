@@ -3,12 +3,11 @@ import { counted } from '@/components/wording';
 import type { DeckChoices, PlaceCount } from '@domain/calls';
 import { limits } from '@domain/limits';
 
-function hoursBreakdown({ deckSize, unknownHours, closed }: PlaceCount): string {
+function hoursBreakdown({ deckSize, unknownHours }: PlaceCount): string {
   const open = deckSize - unknownHours;
   return [
     open > 0 && `${open} open then`,
     unknownHours > 0 && `${unknownHours} with no hours listed`,
-    closed > 0 && 'closed ones left out',
   ]
     .filter(Boolean)
     .join(', ');

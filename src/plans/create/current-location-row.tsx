@@ -10,7 +10,7 @@ import { Column } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { openSystemSettings } from '@/components/outside';
 import { RowsPanel } from '@/components/panel';
-import { Remark } from '@/components/icon-line';
+import { Remark } from '@/components/remark';
 import { useServices } from '@/device/services';
 import { usePermission } from '@/device/use-permission';
 import { usePosition } from '@/device/use-position';

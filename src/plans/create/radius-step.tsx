@@ -9,12 +9,13 @@ import { Row } from '@/components/layout';
 import { Panel } from '@/components/panel';
 import { Question } from '@/components/question';
 import { useFormats } from '@/device/use-formats';
-import { useColors } from '@/theme/look';
+import { useColors, useRoom } from '@/theme/look';
 import { sizes } from '@/theme/measures';
 import { limits } from '@domain/limits';
 
 import { radiusWords } from '../plan-words';
 import type { StepProps } from './draft';
+import { RangeRings } from './range-rings';
 
 const { min, max, standard } = limits.radiusKm;
 
@@ -28,6 +29,7 @@ const shortcuts = [
 export function RadiusStep({ control }: StepProps): ReactNode {
   const { field } = useController({ control, name: 'radiusKm' });
   const colors = useColors();
+  const { short } = useRoom();
   const words = radiusWords(field.value, useFormats());
 
   return (
@@ -37,6 +39,7 @@ export function RadiusStep({ control }: StepProps): ReactNode {
         hint={`The deck holds up to ${limits.deckSize} places, nearest first.`}
       />
       <Panel>
+        {!short && <RangeRings radiusKm={field.value} />}
         <AppText variant="display" color="brand" centered>
           {words}
         </AppText>

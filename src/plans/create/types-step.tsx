@@ -6,7 +6,9 @@ import { Chip } from '@/components/chip';
 import { Problem } from '@/components/input';
 import { Row } from '@/components/layout';
 import { Question } from '@/components/question';
-import { CategoryArtwork } from '@/places/artwork-fan';
+import { PlaceArtwork } from '@/places/artwork/place-artwork';
+import { typical } from '@/places/artwork-fan';
+import { useRoom } from '@/theme/look';
 import { corners, faceSizes } from '@/theme/measures';
 import { categoryNames, categorySchema, type Category } from '@domain/categories';
 
@@ -14,6 +16,7 @@ import type { StepProps } from './draft';
 
 export function TypesStep({ control }: StepProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'activityTypes' });
+  const { narrow } = useRoom();
   const chosen = field.value;
 
   function toggle(category: Category): void {
@@ -33,18 +36,19 @@ export function TypesStep({ control }: StepProps): ReactNode {
       {fieldState.error?.message ? <Problem message={fieldState.error.message} /> : null}
       <Row wrap>
         {categorySchema.options.map((category) => (
-          <Chip
-            key={category}
-            role="checkbox"
-            label={categoryNames[category].many}
-            chosen={chosen.includes(category)}
-            onPress={() => toggle(category)}
-            picture={
-              <View style={styles.picture}>
-                <CategoryArtwork category={category} />
-              </View>
-            }
-          />
+          <View key={category} style={narrow ? styles.ownWidth : styles.halfRow}>
+            <Chip
+              role="checkbox"
+              label={categoryNames[category].many}
+              chosen={chosen.includes(category)}
+              onPress={() => toggle(category)}
+              picture={
+                <View style={styles.picture}>
+                  <PlaceArtwork subject={typical(category)} />
+                </View>
+              }
+            />
+          </View>
         ))}
       </Row>
     </>
@@ -52,9 +56,11 @@ export function TypesStep({ control }: StepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  halfRow: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch' },
+  ownWidth: { flexGrow: 1 },
   picture: {
-    width: faceSizes.sm,
-    height: faceSizes.sm,
+    width: faceSizes.md,
+    height: faceSizes.md,
     borderRadius: corners.round,
     overflow: 'hidden',
   },

@@ -18,7 +18,11 @@ const plan = (id, fields) => ({
 const keysOf = (plans) => agendaOf(plans, [], NOW).map(({ key }) => key);
 
 test('plans are listed soonest first, and those without a time last', () => {
-  const plans = [plan('undated'), plan('later', { scheduledAt: 3000 }), plan('sooner', { scheduledAt: 2000 })];
+  const plans = [
+    plan('undated'),
+    plan('later', { scheduledAt: 3000 }),
+    plan('sooner', { scheduledAt: 2000 }),
+  ];
 
   expect(keysOf(plans)).toEqual(['sooner', 'later', 'undated']);
 });

@@ -4,8 +4,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Column } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { RowsPanel } from '@/components/panel';
-import { ArtworkFan } from '@/places/artwork-fan';
-import { sizes } from '@/theme/measures';
+import { ArtworkFan, typical } from '@/places/artwork-fan';
 
 export function FirstRun(): ReactNode {
   return (
@@ -13,7 +12,7 @@ export function FirstRun(): ReactNode {
       <EmptyState
         icon="layers"
         picture={
-          <ArtworkFan categories={['bar', 'restaurant', 'outdoor']} height={sizes.smallFan} />
+          <ArtworkFan subjects={[typical('bar'), typical('restaurant'), typical('outdoor')]} />
         }
         title="No plans yet. Start one or join a friend's."
       />

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/avatar';
 import { Button } from '@/components/button';
 import { OfflineBanner } from '@/components/callout';
 import { EmptyState } from '@/components/empty-state';
-import { Remark } from '@/components/icon-line';
+import { Remark } from '@/components/remark';
 import { ListRow } from '@/components/list-row';
 import { NotLoaded } from '@/components/not-loaded';
 import { useShare } from '@/components/outside';

@@ -9,6 +9,7 @@ import { Page } from '@/components/page';
 import { RowsPanel, Section } from '@/components/panel';
 import { TopBar } from '@/components/top-bar';
 import { counted } from '@/components/wording';
+import { DataCredit } from '@/places/data-credit';
 import { usePhotosAhead } from '@/places/photos';
 import { useOwnSwipes } from '@/swipes/use-own-swipes';
 import { limits } from '@domain/limits';
@@ -84,6 +85,7 @@ export function Lobby({ plan }: PlanProps): ReactNode {
           {(isOrganizer || plan.waitFor > plan.memberIds.length) && <WaitForRow plan={plan} />}
         </RowsPanel>
       </Section>
+      <DataCredit area={plan.area} />
       {showingQr && <QrSheet code={plan.code} onClose={() => setShowingQr(false)} />}
     </Page>
   );

@@ -13,7 +13,7 @@ export function QrSheet({ code, onClose }: { code: string; onClose: () => void }
     <Sheet title="Scan to join" onClose={onClose}>
       <AppText color="secondary">A friend with Yeswhere can point their camera at this.</AppText>
       <View accessible role="img" aria-label="QR code of this plan's link" style={styles.code}>
-        <QRCode value={codeLink('plan', code)} size={sizes.qrCode} quietZone={space.xl} />
+        <QRCode value={codeLink('plan', code)} size={sizes.figure} quietZone={space.xl} />
       </View>
       <AppText variant="code" centered>
         {code}

@@ -11,6 +11,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confettiColors } from '@/theme/colors';
+import { useRoom } from '@/theme/look';
 import { corners, sizes, space } from '@/theme/measures';
 
 const PIECE_COUNT = 26;
@@ -46,7 +47,11 @@ function Piece({ across, down, degrees, color, flight }: PieceProps): ReactNode 
   const x = besideCloseButton + across * (width - besideCloseButton - space.md);
   const y = top + space.xs + down * sizes.control;
 
+  // On a short screen the headline stands where the pieces would settle, so they fade instead.
+  const restingOpacity = useRoom().short ? 0 : 1;
+
   const flying = useAnimatedStyle(() => ({
+    opacity: interpolate(flight.get(), [0.9, 1], [1, restingOpacity], 'clamp'),
     transform: [
       { translateX: interpolate(flight.get(), [0, 1], [width / 2, x]) },
       { translateY: interpolate(flight.get(), [0, 1], [height / 2, y]) },

@@ -13,6 +13,7 @@ import { HoursLine } from '@/places/place-facts';
 import { PlacePicture } from '@/places/place-picture';
 import { kindWords } from '@/places/place-words';
 import { usePlanViewpoint } from '@/places/use-viewpoint';
+import { useRoom } from '@/theme/look';
 import type { Place } from '@domain/place';
 
 import type { PlanProps } from '../with-plan';
@@ -22,6 +23,7 @@ type Props = PlanProps & { place: Place; pictureHeight: number; children?: React
 /** Children stand between the name and the address. */
 export function MatchedCard({ plan, place, pictureHeight, children }: Props): ReactNode {
   const viewpoint = usePlanViewpoint(plan);
+  const { short } = useRoom();
   const upcoming = plan.listedUntil > useNow();
   return (
     <Tappable
@@ -34,17 +36,19 @@ export function MatchedCard({ plan, place, pictureHeight, children }: Props): Re
         pictureHeight={pictureHeight}
         style={styles.grow}
       >
-        <Row>
-          <Column fill gap="xs">
-            <AppText variant="title">{place.name}</AppText>
-            {children}
-            <AppText variant="detail" color="secondary">
-              {dotted(kindWords(place), place.address)}
+        <Column gap="xs">
+          <Row>
+            <AppText variant={short ? 'section' : 'title'} style={styles.grow}>
+              {place.name}
             </AppText>
-            {upcoming && <HoursLine place={place} viewpoint={viewpoint} />}
-          </Column>
-          <Chevron />
-        </Row>
+            <Chevron />
+          </Row>
+          {children}
+          <AppText variant="detail" color="secondary">
+            {short && place.address ? place.address : dotted(kindWords(place), place.address)}
+          </AppText>
+          {upcoming && <HoursLine place={place} viewpoint={viewpoint} />}
+        </Column>
       </CardFrame>
     </Tappable>
   );

@@ -10,10 +10,9 @@ import { PageList } from '@/components/page-list';
 import { TappablePanel } from '@/components/panel';
 import { TabTitle } from '@/components/top-bar';
 import { useFormats } from '@/device/use-formats';
-import { ArtworkFan } from '@/places/artwork-fan';
+import { ArtworkFan, typical } from '@/places/artwork-fan';
 import { PictureRow } from '@/places/picture-row';
 import { dateWithYearWords } from '@/places/time-words';
-import { sizes } from '@/theme/measures';
 import { wallTimeAt } from '@domain/zone';
 
 import { PlanPicture } from '../plan-picture';
@@ -44,8 +43,7 @@ export function PastScreen(): ReactNode {
               icon="clock"
               picture={
                 <ArtworkFan
-                  categories={['winery', 'entertainment', 'nightlife']}
-                  height={sizes.smallFan}
+                  subjects={[typical('winery'), typical('entertainment'), typical('nightlife')]}
                 />
               }
               title="No past plans yet"

@@ -7,7 +7,7 @@ const BRUNCH = '11:00';
 const FRIDAY = 4;
 const SATURDAY = 5;
 
-/** Those that still lie ahead. Where two mean the same moment, the nearer word stands. */
+/** Those that still lie ahead. */
 export function quickPicks(wallNow: WallTime): QuickPick[] {
   const coming = (weekday: number): WallTime =>
     plusDays(wallNow, (weekday - weekdayOf(wallNow) + 7) % 7);
@@ -17,10 +17,7 @@ export function quickPicks(wallNow: WallTime): QuickPick[] {
     { label: 'Friday night', wallTime: withClock(coming(FRIDAY), EVENING) },
     { label: 'Saturday brunch', wallTime: withClock(coming(SATURDAY), BRUNCH) },
   ];
-  return picks.filter(
-    (pick) =>
-      pick.wallTime > wallNow && pick === picks.find((other) => other.wallTime === pick.wallTime),
-  );
+  return picks.filter((pick) => pick.wallTime > wallNow);
 }
 
 /** Where the pickers start: the next evening. */

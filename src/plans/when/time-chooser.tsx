@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { Chip } from '@/components/chip';
-import { Remark } from '@/components/icon-line';
+import { Remark } from '@/components/remark';
 import { Problem } from '@/components/input';
 import { Column, Row } from '@/components/layout';
 import { Chevron, ListRow } from '@/components/list-row';
@@ -33,20 +33,27 @@ export function TimeChooser({ area, value, problem, onChange }: Props): ReactNod
   const shownProblem = problem ?? timeProblem(zone, value, now);
   const clockChange = value && clockChangeNote(zone, value, formats);
 
+  // On a Thursday, Tomorrow and Friday night are the same time. The one that was tapped shows it.
+  const [tapped, setTapped] = useState<string | null>(null);
+  const picks = [{ label: 'Any time', wallTime: null }, ...quickPicks(wallNow)];
+  const matching = picks.filter((pick) => pick.wallTime === value);
+  const chosen = matching.find((pick) => pick.label === tapped) ?? matching[0];
+
   return (
     <Column gap="md">
       <Row wrap role="radiogroup">
-        {[{ label: 'Any time', wallTime: null }, ...quickPicks(wallNow)].map(
-          ({ label, wallTime }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              chosen={wallTime === value}
-              onPress={() => onChange(wallTime)}
-            />
-          ),
-        )}
+        {picks.map((pick) => (
+          <Chip
+            key={pick.label}
+            role="radio"
+            label={pick.label}
+            chosen={pick === chosen}
+            onPress={() => {
+              setTapped(pick.label);
+              onChange(pick.wallTime);
+            }}
+          />
+        ))}
       </Row>
       {value === null ? (
         <RowsPanel>

@@ -7,7 +7,9 @@ const area = { name: 'Port Alder', zone };
 const FRIDAY_EVENING = Date.parse('2027-01-15T19:30-08:00');
 
 test('a skipped time says what it becomes', () => {
-  expect(clockChangeNote(zone, '2027-03-14T02:30', US)).toBe('The clocks skip 2:30 AM that night, so the plan is at 3:30 AM.');
+  expect(clockChangeNote(zone, '2027-03-14T02:30', US)).toBe(
+    'The clocks skip 2:30 AM that night, so the plan is at 3:30 AM.',
+  );
 });
 
 test('a repeated time says which is meant', () => {
@@ -21,9 +23,13 @@ test('a phone on the same clock gets no note', () => {
 });
 
 test('a phone in a half-hour zone, a day ahead, is told its own day and time', () => {
-  expect(otherZoneNote(area, FRIDAY_EVENING, 330, US)).toBe("Port Alder time. That's Sat 9:00 AM for you.");
+  expect(otherZoneNote(area, FRIDAY_EVENING, 330, US)).toBe(
+    "Port Alder time. That's Sat 9:00 AM for you.",
+  );
 });
 
 test('a date more than a year away is refused', () => {
-  expect(timeProblem(zone, '2028-01-16T19:30', FRIDAY_EVENING)).toBe('Choose a date within a year from now.');
+  expect(timeProblem(zone, '2028-01-16T19:30', FRIDAY_EVENING)).toBe(
+    'Choose a date within a year from now.',
+  );
 });

@@ -7,11 +7,16 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { eventually } from '../../support/eventually';
 
 /** What shows these words, or has them as its spoken label. */
-export const showing = (words) => [...screen.queryAllByText(words), ...screen.queryAllByLabelText(words)];
+export const showing = (words) => [
+  ...screen.queryAllByText(words),
+  ...screen.queryAllByLabelText(words),
+];
 
 /** Every piece of text on the screen in front, icons aside. */
 export const allText = () =>
-  screen.queryAllByText(/[\p{L}\p{N}$]/u).map((node) => node.children.filter((child) => typeof child === 'string').join(''));
+  screen
+    .queryAllByText(/[\p{L}\p{N}$]/u)
+    .map((node) => node.children.filter((child) => typeof child === 'string').join(''));
 
 export async function see(words) {
   try {
@@ -36,11 +41,17 @@ export async function type(label, text) {
 }
 
 export const tabNamed = (title) =>
-  screen.UNSAFE_root.find((node) => String(node.type).startsWith('RNSTabsScreen') && node.props.title === title);
+  screen.UNSAFE_root.find(
+    (node) => String(node.type).startsWith('RNSTabsScreen') && node.props.title === title,
+  );
 
 export async function openTab(title) {
   const tab = await eventually(() => tabNamed(title));
-  const nativeEvent = { selectedScreenKey: tab.props.screenKey, provenance: 1, actionOrigin: 'user' };
+  const nativeEvent = {
+    selectedScreenKey: tab.props.screenKey,
+    provenance: 1,
+    actionOrigin: 'user',
+  };
   fireEvent(tab, 'tabSelected', { nativeEvent });
 }
 
@@ -77,7 +88,9 @@ export async function chooseSpokenAction(words, label) {
 export async function pick(label, timestamp) {
   const answer = { timestamp, utcOffset: 0 };
   if (Platform.OS === 'android') {
-    const dialog = jest.requireMock(`@react-native-community/datetimepicker/src/specs/NativeModule${label}Picker`);
+    const dialog = jest.requireMock(
+      `@react-native-community/datetimepicker/src/specs/NativeModule${label}Picker`,
+    );
     dialog.open.mockResolvedValueOnce({ ...answer, action: `${label.toLowerCase()}SetAction` });
     await tap(new RegExp(`^${label}, `));
   } else {

@@ -1,19 +1,45 @@
 // Stands in for native code that jest-expo leaves out. None of the app's own modules is mocked.
 import 'react-native-gesture-handler/jestSetup';
-import 'expo-router/testing-library';
 
+import { Agent } from 'node:http';
 import { Linking } from 'react-native';
+import XMLHttpRequest from 'xhr2';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
-jest.mock('react-native-reanimated/mock', () => ({
+jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID: () => crypto.randomUUID(),
+    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
+  };
+});
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
+}));
+
+// The phone's build of Firestore talks through this.
+globalThis.XMLHttpRequest = class extends XMLHttpRequest {
+  // The emulator closes connections that Node's default agent would go on to reuse.
+  nodejsHttpAgent = new Agent({ keepAlive: false });
+
+  send(body) {
+    // xhr2 warns about the empty body that Firestore gives each GET.
+    super.send(body || undefined);
+  }
+};
 
 // Android's dialogs stay open until a test answers for them.
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { ExpoRoot, usePathname } from 'expo-router';
-import { act, getMockContext, render } from 'expo-router/testing-library';
+import { act, render } from '@testing-library/react-native';
 import { disableNetwork } from 'firebase/firestore';
 import { getReactNativePersistence } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
-import { AppState, Linking, View } from 'react-native';
+import { AppState } from 'react-native';
 
 import { signInWithGoogle } from '@/api/auth';
 import { MomentPicker } from '@/device/moment-picker';
@@ -18,21 +17,12 @@ import { connectToEmulators } from '../../../dev/emulators/connect';
 import { fixedPosition } from '../../../dev/stand-ins/position';
 import { recordingGateway } from '../../../dev/stand-ins/push-gateway';
 import { idTokenFor } from '../../../dev/test-logins';
+import { see } from './hands';
 import { networkOf } from './network';
+import { currentPath, followLink, Routes, setLaunchLink } from './routes';
 import { clockIn, TOWN_ZONE } from './town';
 
-const ExpoLinking = jest.requireMock('expo-linking');
-const asLink = (pathOrLink) => pathOrLink.replace(/^\//, 'yeswhere://');
-
 let running = null;
-
-function PathProbe({ children }) {
-  return (
-    <View testID="path" nativeID={usePathname()}>
-      {children}
-    </View>
-  );
-}
 
 async function quit() {
   if (!running) return;
@@ -84,16 +74,16 @@ export function newPhone(login, ownServices = {}) {
 
   async function launch({ link = '/', signedIn = false } = {}) {
     await quit();
-    const backend = connectToEmulators({ appName, persistence: getReactNativePersistence(AsyncStorage) });
+    const backend = connectToEmulators({
+      appName,
+      persistence: getReactNativePersistence(AsyncStorage),
+    });
     if (signedIn) await signInWithGoogle(backend, idTokenFor(login));
     if (network.mode === 'down') await disableNetwork(backend.db);
-    jest.spyOn(ExpoLinking, 'getLinkingURL').mockReturnValue(asLink(link));
-    Linking.getInitialURL.mockResolvedValue(asLink(link));
-    jest.spyOn(ExpoLinking, 'addEventListener');
-    // The router's own `renderRouter` turns fake timers on, and the network needs real ones.
+    setLaunchLink(link);
     const app = render(
       <Providers backend={backend} services={services}>
-        <ExpoRoot context={getMockContext('src/app')} wrapper={PathProbe} />
+        <Routes />
       </Providers>,
     );
     running = { backend, app };
@@ -104,8 +94,8 @@ export function newPhone(login, ownServices = {}) {
     network,
     launch,
     quit,
-    path: () => running.app.getByTestId('path').props.nativeID,
-    followLink: (url) => act(() => ExpoLinking.addEventListener.mock.lastCall[1]({ url })),
+    path: currentPath,
+    followLink,
     goToBackground: () => setAppState('background'),
     comeToFront: () => setAppState('active'),
     goOffline: async () => {
@@ -123,9 +113,15 @@ export function newPhone(login, ownServices = {}) {
 /** The app, open on the phone of someone who has signed in before. */
 export async function openApp(person, { link, ...services } = {}) {
   const phone = newPhone(person.login, services);
-  await phone.launch({ link, signedIn: true });
+  await phone.launch({ signedIn: true });
+  if (link) {
+    await see('Join with code');
+    await followLink(link);
+  }
   return phone;
 }
 
-export const openLobby = (person, plan, services) => openApp(person, { link: `/plans/${plan.id}`, ...services });
-export const openDeck = (person, plan, services) => openApp(person, { link: `/plans/${plan.id}/deck`, ...services });
+export const openLobby = (person, plan, services) =>
+  openApp(person, { link: `/plans/${plan.id}`, ...services });
+export const openDeck = (person, plan, services) =>
+  openApp(person, { link: `/plans/${plan.id}/deck`, ...services });

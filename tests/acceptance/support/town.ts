@@ -34,7 +34,11 @@ export const fridayAt = (clock) => withClock(plusDays(townNow(), 11 - weekdayOf(
 
 /** A plan for the demo town's restaurants, with its cards. */
 export async function townPlan(size, choices = {}) {
-  const group = await planWith(size, { center: TOWN_CENTER, locationLabel: 'Old Harbour', ...choices });
+  const group = await planWith(size, {
+    center: TOWN_CENTER,
+    locationLabel: 'Old Harbour',
+    ...choices,
+  });
   return { ...group, cards: (await readDeck(group.maya, group.plan)).places };
 }
 
@@ -42,7 +46,9 @@ export async function townPlan(size, choices = {}) {
 export async function matchedPlan(choices = {}) {
   const group = await townPlan(2, choices);
   await allLike(group.members, group.plan, OSTERIA);
-  await eventually(async () => expect((await readPlan(group.maya, group.plan)).matchedPlace).not.toBeNull());
+  await eventually(async () =>
+    expect((await readPlan(group.maya, group.plan)).matchedPlace).not.toBeNull(),
+  );
   return group;
 }
 

@@ -8,16 +8,6 @@ import { Row } from './layout';
 
 type Props = { icon: IconName; text: string; color?: ColorName; centered?: boolean };
 
-/** One fact about the thing on screen. */
-export function Fact({ icon, text }: Pick<Props, 'icon' | 'text'>): ReactNode {
-  return (
-    <Row gap="md">
-      <Icon name={icon} color="secondary" />
-      <AppText>{text}</AppText>
-    </Row>
-  );
-}
-
 /** A small remark under a control. */
 export function Remark({ icon, text, color = 'secondary', centered }: Props): ReactNode {
   return (
