@@ -79,7 +79,6 @@ export async function swipeToMatch(maya: Phone, theo: Phone): Promise<void> {
   await maya.shoot('deck-full-card', 'Osteria Marea');
   await maya.tap(/^Osteria Marea/);
   await maya.shoot('place-details', 'Opening hours');
-  await maya.page.getByText('Sunday').scrollIntoViewIfNeeded();
   await maya.shoot('place-hours', 'Sunday');
   await maya.tap('Back');
 

@@ -19,11 +19,14 @@ async function untilServing(port: number, signal: AbortSignal): Promise<void> {
   while (!(await ask())?.ok) await sleep(SECOND, undefined, { signal });
 }
 
-export async function startPreview({ start, signal }: Supervisor): Promise<void> {
+export async function startPreview(
+  { start, signal }: Supervisor,
+  flags: string[] = [],
+): Promise<void> {
   const preview = start(
     'The browser preview',
     process.execPath,
-    expoArguments('preview', '--localhost'),
+    expoArguments('preview', '--localhost', ...flags),
     { stdio: ['ignore', 'pipe', 'pipe'] },
   );
   onEachLine(preview, (line) => console.log(`[preview] ${line}`));

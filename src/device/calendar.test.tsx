@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { calendar } from './calendar';
 
-jest.mock('expo-calendar/src/ExpoCalendar', () => {
+jest.mock('../../node_modules/expo-calendar/src/ExpoCalendar', () => {
   class ExpoCalendar {
     async createEvent(details) {
       this.events.push(details);
@@ -20,7 +20,7 @@ jest.mock('expo-calendar/src/ExpoCalendar', () => {
   };
 });
 
-const native = jest.requireMock('expo-calendar/src/ExpoCalendar');
+const native = jest.requireMock('../../node_modules/expo-calendar/src/ExpoCalendar');
 
 const event = {
   title: 'Osteria Marea',

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 
 import { pushGateway } from './push-gateway';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
 
 const match = { screen: 'match', planId: 'dinner' };

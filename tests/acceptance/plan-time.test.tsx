@@ -120,7 +120,7 @@ test('a time in the past does not get beyond its step', async () => {
 });
 
 test('the form says so when the time is why nothing is left', async () => {
-  await atTimeStep({}, 'Cafés');
+  await atTimeStep({}, 'Shopping');
   await tap('Tomorrow');
 
   await pickClock('03:30');

@@ -49,6 +49,13 @@ for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   }));
 }
 
+// Jest loads Gesture Handler's swipeable row without the worklet marks that Metro's build gives it.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('callbacks in the gesture are worklets'))
+    logError(message, ...rest);
+};
+
 // Answers from the emulators arrive at any moment, so they cannot be wrapped in `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

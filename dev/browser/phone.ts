@@ -2,7 +2,7 @@ import type { Browser, Locator, Page } from 'playwright-core';
 
 import type { TestLogin } from '../test-logins';
 
-export const FOLDER = 'screenshots';
+export const SCREENSHOTS_FOLDER = 'screenshots';
 
 const TALL = { width: 390, height: 844 };
 const SMALL = { width: 320, height: 568 };
@@ -65,11 +65,13 @@ export async function openPhone(
       const file = `${String(shotCount).padStart(2, '0')}-${name}.png`;
       for (const size of [SMALL, TALL]) {
         await page.setViewportSize(size);
+        await inFront(page.getByText(onceShowing)).scrollIntoViewIfNeeded();
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
+          await page.evaluate('new Promise(requestAnimationFrame)');
           await page.waitForTimeout(SETTLING_TIME);
           await page.screenshot({
-            path: `${FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}`,
+            path: `${SCREENSHOTS_FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}`,
           });
         }
       }
