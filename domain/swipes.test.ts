@@ -38,6 +38,10 @@ test.each(['like a', 'pass a'])('undoing a second look (%s) restores the pass', 
   expect(after('pass a', secondLook, 'undo a')).toEqual(['pass a']);
 });
 
+test('a card passed on two phones comes back after two undos', () => {
+  expect(after('pass a', 'pass a', 'undo a', 'undo a')).toEqual([]);
+});
+
 test('a like that arrives again after its undo stays undone', () => {
   const undone = applyOperations(empty, operations('like a', 'undo a'), 1);
   expect(applyOperations(undone, operations('like a'), 2)).toEqual(undone);

@@ -45,7 +45,7 @@ function applyOne(entries: Swipe[], { placeId, action }: Operation, now: number)
     entries.map((entry) => (entry === earlier ? next : entry));
 
   if (action === 'undo') {
-    if (earlier?.secondLook) return replaceWith({ ...earlier, liked: false });
+    if (earlier?.secondLook) return replaceWith({ ...earlier, liked: false, secondLook: false });
     return entries.filter((entry) => entry !== earlier);
   }
   const liked = action === 'like';

@@ -26,7 +26,7 @@ export class Model {
       const past = choices[card];
       const hadSecondLook = past.slice(0, -1).includes('pass');
       if (action !== 'undo') past.push(action);
-      else choices[card] = hadSecondLook ? ['pass', 'pass'] : [];
+      else choices[card] = hadSecondLook ? ['pass'] : [];
     }
     this.check();
   }
