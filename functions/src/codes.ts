@@ -6,6 +6,7 @@ import { CODE_ALPHABET, codeLengths, type CodeKind } from '@domain/codes';
 import { requireProfile } from './accounts/require-profile';
 import { requireAllowance } from './allowance';
 import { docs, read, transact } from './database';
+import { shutOutOf } from './plans/membership';
 import { refusal } from './refusal';
 
 /** The caller reserves it by creating `docs.code(code)` in the same transaction. */
@@ -19,14 +20,24 @@ export async function unusedCode(tx: Transaction, kind: CodeKind): Promise<strin
 
 type Guess = { kind: CodeKind; code: string; userId: string; now: number };
 
-async function targetOf(tx: Transaction, { kind, code, userId }: Guess): Promise<string | null> {
-  const [reservation] = await read(tx, docs.code(code));
-  if (!reservation) return null;
-  if (kind === 'plan') return reservation.targetId;
+async function isBlocked(
+  tx: Transaction,
+  { kind, userId }: Guess,
+  targetId: string,
+): Promise<boolean> {
+  if (kind === 'friend') {
+    const [block] = await read(tx, docs.block(targetId, userId));
+    return block !== undefined;
+  }
+  const [plan] = await read(tx, docs.plan(targetId));
+  return plan !== undefined && (await shutOutOf(tx, plan, [userId])).length > 0;
+}
 
-  // To someone they have blocked, a person's code is like any wrong one.
-  const [block] = await read(tx, docs.block(reservation.targetId, userId));
-  return block ? null : reservation.targetId;
+/** To someone they have blocked, a person's code and their plans' codes are like any wrong one. */
+async function targetOf(tx: Transaction, guess: Guess): Promise<string | null> {
+  const [reservation] = await read(tx, docs.code(guess.code));
+  if (!reservation || (await isBlocked(tx, guess, reservation.targetId))) return null;
+  return reservation.targetId;
 }
 
 /** The id of the plan or person behind a code. A wrong code counts against whoever tried it. */

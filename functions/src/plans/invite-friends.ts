@@ -7,7 +7,7 @@ import { requireFriends } from '../friends/relations';
 import { without } from '../without';
 import { readAsMember, requireOpen } from './access';
 import { notifyInvited, storeInvites } from './invites';
-import { requireRoom } from './membership';
+import { requireRoom, shutOutOf } from './membership';
 
 export function inviteFriends({ push, now }: Context): Callable {
   return callable('inviteFriends', async (input, caller) => {
@@ -16,7 +16,8 @@ export function inviteFriends({ push, now }: Context): Callable {
       requireOpen(plan);
       requireRoom(plan);
 
-      const settledIds = [...plan.memberIds, ...plan.invitedIds, ...plan.removedIds];
+      const shutOutIds = await shutOutOf(tx, plan, input.userIds);
+      const settledIds = [...plan.memberIds, ...plan.invitedIds, ...plan.removedIds, ...shutOutIds];
       const userIds = without([...new Set(input.userIds)], settledIds);
       if (userIds.length === 0) return null;
 

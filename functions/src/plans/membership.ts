@@ -41,6 +41,13 @@ export function requireRoom(plan: Plan): void {
   if (plan.memberIds.length >= limits.members.max) throw refusal('plan-full');
 }
 
+/** Those of the people who are outside the plan and blocked by its organizer. */
+export async function shutOutOf(tx: Transaction, plan: Plan, userIds: string[]): Promise<string[]> {
+  const outsiderIds = without(userIds, plan.memberIds);
+  const blocks = await read(tx, ...outsiderIds.map((id) => docs.block(plan.ownerId, id)));
+  return outsiderIds.filter((_id, index) => blocks[index]);
+}
+
 /** Refuses someone who may not enter the plan. A member of an open plan passes. */
 export function requireWelcome(plan: Plan, userId: string): void {
   requireOpen(plan);
@@ -56,6 +63,7 @@ export async function admit(
   now: number,
 ): Promise<void> {
   const { userId } = person;
+  if ((await shutOutOf(tx, plan, [userId])).length > 0) throw refusal('code-not-found');
   requireWelcome(plan, userId);
   if (plan.memberIds.includes(userId)) return;
 
