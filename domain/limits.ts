@@ -28,5 +28,6 @@ export const rates = {
   friendRequests: { count: 30, window: DAY },
   invites: { count: 100, window: DAY },
   newPlans: { count: 30, window: DAY },
+  dateChanges: { count: 20, window: DAY },
   reminders: { count: 1, window: HOUR },
 } as const satisfies Record<string, Rate>;

@@ -32,6 +32,7 @@ export const refusalSchema = z.object({
     'too-many-requests',
     'too-many-invites',
     'too-many-plans',
+    'too-many-date-changes',
     'reminded-recently',
   ]),
 });

@@ -14,6 +14,7 @@ const refusals: Record<RateName, RefusalReason> = {
   friendRequests: 'too-many-requests',
   invites: 'too-many-invites',
   newPlans: 'too-many-plans',
+  dateChanges: 'too-many-date-changes',
   reminders: 'reminded-recently',
 };
 

@@ -35,6 +35,7 @@ export const failureWords: Record<FailureReason, string> = {
   'too-many-requests': `You can send ${rates.friendRequests.count} friend requests a day. Try again tomorrow.`,
   'too-many-invites': `You can send ${rates.invites.count} invites a day. Share the plan's code instead.`,
   'too-many-plans': `You can start ${rates.newPlans.count} plans a day. Try again tomorrow.`,
+  'too-many-date-changes': `You can make ${rates.dateChanges.count} date changes a day. Try again tomorrow.`,
   'reminded-recently': 'They were reminded less than an hour ago.',
 };
 

@@ -64,3 +64,25 @@ test("a plan's members can be reminded once an hour", async () => {
   await remind();
   expect(await answersAround(HOUR, remind)).toEqual(['reminded-recently', null]);
 });
+
+describe('after twenty date changes', () => {
+  const LATEST = '2027-02-20T19:30';
+  let update;
+
+  beforeEach(async () => {
+    const { plan, maya } = await planForTwo({ activityTypes: ['winery'] });
+    update = (changes) => maya.call('updatePlan', { planId: plan.id, ...changes });
+    for (let minute = 11; minute <= 30; minute += 1) {
+      await update({ scheduledFor: `2027-02-20T19:${minute}` });
+    }
+  });
+
+  test('the next has to wait a day', async () => {
+    const clear = () => update({ scheduledFor: null });
+    expect(await answersAround(DAY, clear)).toEqual(['too-many-date-changes', null]);
+  });
+
+  test('the title can still be changed', async () => {
+    expect(await refusalOf(update({ title: 'Tasting', scheduledFor: LATEST }))).toBeNull();
+  });
+});

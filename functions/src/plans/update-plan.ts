@@ -6,6 +6,7 @@ import type { Plan } from '@domain/plan';
 import type { WallTime } from '@domain/wall-time';
 import { wallTimeAt } from '@domain/zone';
 
+import { requireAllowance } from '../allowance';
 import { callable, WITH_PLACES, type Callable } from '../callable';
 import type { Context } from '../context';
 import { docs, transact, updateExisting } from '../database';
@@ -60,8 +61,16 @@ export function updatePlan(context: Context): Callable {
         // A form may send back the time that the plan has already, even one that has passed.
         const moves = scheduledFor !== undefined && scheduledFor !== wallTimeOf(plan);
         const move = moves ? await workOutMove(tx, context, plan, scheduledFor) : null;
+        const allowance = moves
+          ? await requireAllowance(tx, {
+              rate: 'dateChanges',
+              holderId: caller.id,
+              now: context.now(),
+            })
+          : null;
 
         if (title !== undefined && title !== plan.title) await rename(tx, plan, title);
+        allowance?.spend();
         if (move) {
           tx.update(docs.plan(planId), move.changes);
           tx.update(docs.deck(planId), { places: move.places });
