@@ -28,6 +28,68 @@ service cloud.firestore {
         && name.matches('[^\\pZ\\p{Cc}]+( [^\\pZ\\p{Cc}]+)*');
     }
 
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isTextOrNull(value, maxLength) {
+      return value == null || isText(value, maxLength);
+    }
+
+    function isList(value, maxCount) {
+      return value is list && value.size() <= maxCount;
+    }
+
+    // Rules cannot loop, so the items are measured joined.
+    function isTextList(value, maxCount) {
+      return isList(value, maxCount) && value.join('').size() <= 2000;
+    }
+
+    // `placeSchema`. The sizes leave room for the longest values that the importer can write.
+    function isPlace(place) {
+      return hasExactly(place, [
+          'id', 'providerId', 'areaId', 'name', 'category', 'kind', 'cuisines', 'lat', 'lng',
+          'address', 'photoUrls', 'photoBlurhashes', 'photoCredit', 'rating', 'ratingCount',
+          'priceLevel', 'hours', 'features', 'website', 'phone', 'fetchedAt'
+        ])
+        && isText(place.id, 128)
+        && isText(place.providerId, 128)
+        && isText(place.areaId, 128)
+        && isText(place.name, 600)
+        && isText(place.category, 60)
+        && isTextOrNull(place.kind, 600)
+        && isTextList(place.cuisines, 128)
+        && place.lat is number
+        && place.lng is number
+        && isTextOrNull(place.address, 1200)
+        && isTextList(place.photoUrls, 10)
+        && isTextList(place.photoBlurhashes, 10)
+        && isTextOrNull(place.photoCredit, 1200)
+        && (place.rating == null || place.rating is number)
+        && (place.ratingCount == null || place.ratingCount is number)
+        && place.priceLevel in [null, 1, 2, 3, 4]
+        && (place.hours == null || isList(place.hours, 200))
+        && isTextList(place.features, 10)
+        && isTextOrNull(place.website, 4000)
+        && isTextOrNull(place.phone, 600)
+        && place.fetchedAt is number;
+    }
+
+    // `areaInfoSchema`.
+    function isArea(area) {
+      return hasExactly(area, [
+          'id', 'name', 'zone', 'currencySign', 'dataDate', 'credit', 'creditUrl'
+        ])
+        && isText(area.name, 120)
+        && hasExactly(area.zone, ['name', 'offsets'])
+        && isText(area.zone.name, 60)
+        && isList(area.zone.offsets, 20)
+        && isText(area.currencySign, 10)
+        && isTextOrNull(area.dataDate, 10)
+        && isText(area.credit, 600)
+        && isTextOrNull(area.creditUrl, 600);
+    }
+
     match /users/{userId} {
       // Firebase Auth lets people put any address in their token's picture.
       function isOwnGooglePicture(url) {
@@ -65,8 +127,9 @@ service cloud.firestore {
             && item.userId == userId
             && item.placeId == placeId
             && item.savedAt is number
+            && isPlace(item.place)
+            && isArea(item.area)
             && item.place.id == placeId
-            && item.place.name is string
             && item.area.id == item.place.areaId;
         }
 
