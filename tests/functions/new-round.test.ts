@@ -63,6 +63,19 @@ test.each(['first', 'second'])(
   },
 );
 
+test.each([
+  ['first', 'second'],
+  ['second', 'first'],
+])('a third round started from the %s is joined from the %s', async (startedFrom, joinedFrom) => {
+  const { plan: first, maya, theo } = await closedPlan(2, { radiusKm: 25 });
+  const second = await newRound(maya, first);
+  await newRound(theo, first);
+  await close(maya, second);
+  const rounds = { first, second };
+  const third = await newRound(maya, rounds[startedFrom]);
+  expect((await newRound(theo, rounds[joinedFrom])).id).toBe(third.id);
+});
+
 test('it is refused once every place has been seen', async () => {
   const { plan, maya } = await closedPlan(1, { radiusKm: 0.5 });
   expect(await refusalOf(newRound(maya, plan))).toBe('no-new-places');

@@ -17,12 +17,25 @@ import { admit } from './membership';
 import { openPlan } from './open-plan';
 import { wallTimeOf } from './schedule';
 
-type Round = { previous: Plan; organizer: Person; earlierPlaceIds: string[] };
+type Round = {
+  /** The plan that it is started from, which gives the settings and the people. */
+  previous: Plan;
+  /** The last round played since, or else `previous`. */
+  latest: Plan;
+  organizer: Person;
+};
+
+/** Follows a plan's later rounds, for as long as the person was in each. */
+async function latestRound(tx: Transaction, plan: Plan, userId: string): Promise<Plan> {
+  if (plan.nextPlanId === null || !plan.memberIds.includes(userId)) return plan;
+  const [next] = await read(tx, docs.plan(plan.nextPlanId));
+  return next ? latestRound(tx, next, userId) : plan;
+}
 
 async function openRound(
   tx: Transaction,
   { catalog, now }: Context,
-  { previous, organizer, earlierPlaceIds }: Round,
+  { previous, latest, organizer }: Round,
 ): Promise<Invitation> {
   const { title, centerLat, centerLng, locationLabel, radiusKm, activityTypes } = previous;
   const scheduledAt = (previous.scheduledAt ?? 0) > now() ? previous.scheduledAt : null;
@@ -32,6 +45,7 @@ async function openRound(
     activityTypes,
     scheduledFor: wallTimeOf({ area: previous.area, scheduledAt }),
   };
+  const earlierPlaceIds = [...(await readDeck(tx, latest)).earlierPlaceIds, ...latest.placeIds];
   const built = await catalog.buildDeck(choices, earlierPlaceIds);
   if (!built) throw refusal('outside-areas');
   if (built.places.length === 0) throw refusal('no-new-places');
@@ -55,6 +69,9 @@ async function openRound(
   const invitation = { plan, from: organizer, userIds: plan.invitedIds };
   storeInvites(tx, invitation, now());
   tx.update(docs.plan(previous.id), { nextPlanId: plan.id });
+  if (latest !== previous && latest.memberIds.includes(organizer.userId)) {
+    tx.update(docs.plan(latest.id), { nextPlanId: plan.id });
+  }
   return invitation;
 }
 
@@ -65,21 +82,15 @@ export function startNewRound(context: Context): Callable {
       const invitation = await transact(async (tx): Promise<Invitation> => {
         const previous = await readAsMember(tx, planId, caller.id);
         const person = await requireProfile(tx, caller.id);
-        const [next] = previous.nextPlanId ? await read(tx, docs.plan(previous.nextPlanId)) : [];
-        if (next?.status === 'open') {
-          await admit(tx, next, person, context.now());
-          return { plan: next, from: person, userIds: [] };
+        const latest = await latestRound(tx, previous, caller.id);
+        if (latest !== previous && latest.status === 'open') {
+          await admit(tx, latest, person, context.now());
+          return { plan: latest, from: person, userIds: [] };
         }
         if (previous.status === 'open' && !finishedWithoutMatch(previous)) {
           throw refusal('plan-still-open');
         }
-
-        const latest = next ?? previous;
-        const earlierPlaceIds = [
-          ...(await readDeck(tx, latest)).earlierPlaceIds,
-          ...latest.placeIds,
-        ];
-        return openRound(tx, context, { previous, organizer: person, earlierPlaceIds });
+        return openRound(tx, context, { previous, latest, organizer: person });
       });
 
       await notifyInvited(context.push, invitation);
