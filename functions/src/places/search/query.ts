@@ -22,6 +22,8 @@ const SPELLINGS = [
   'doctor docteur dr',
   'general gral',
   'coronel cnel',
+  'punta pta',
+  'septiembre setiembre',
   'prospekt prt',
   'first 1st',
   'second 2nd',
@@ -35,13 +37,27 @@ const SPELLINGS = [
   'tenth 10th',
 ].map((row) => row.split(' '));
 
-/** Words for "street", "number" and "the" that people add to a name that the map has without. */
-const FILLERS = ['calle', 'ulitsa', 'ul', 'no', 'nro', 'numero', 'dom', 'd', 'the'];
+/** Words such as "street", "number" and "the" that people add to a name that the map has without. */
+const FILLERS = [
+  'calle',
+  'peatonal',
+  'barrio',
+  'ulitsa',
+  'ul',
+  'no',
+  'nro',
+  'numero',
+  'dom',
+  'd',
+  'the',
+];
 
 const HOUSE_NUMBER = /^\d(?!\d*(st|nd|rd|th)$)/;
 const HOUSE_SUFFIX = /^(bis|ter|[a-z]\d*|lit[a-z]{1,2})$/;
 // Russian shortens a word by a hyphen in its middle: "пр-т".
 const SHORTENING_HYPHEN = /(?<=\p{sc=Cyrillic})-(?=\p{sc=Cyrillic}(?!\p{L}))/gu;
+// No map holds the flat within a house: "apto 501".
+const FLAT = /\b(?:apartamento|apartment|apto|apt|ap|piso|suite)[\s.#]*\d\w*/gi;
 
 export type QueryWord = {
   text: string;
@@ -65,7 +81,9 @@ function roleOf(text: string, before: QueryWord | undefined): QueryWord['otherwi
 }
 
 export function wordsOf(query: string): QueryWord[] {
-  const texts = fold(query.replace(SHORTENING_HYPHEN, '')).split(' ').filter(Boolean);
+  const texts = fold(query.replace(SHORTENING_HYPHEN, '').replace(FLAT, ''))
+    .split(' ')
+    .filter(Boolean);
   const words: QueryWord[] = [];
   for (const text of texts) {
     words.push({ text, spellings: spellingsOf(text), otherwise: roleOf(text, words.at(-1)) });

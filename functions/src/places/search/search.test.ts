@@ -42,6 +42,10 @@ test.each([
   ['Fifth Avenue', '5th ave'],
   ['Rue Victor Hugo', 'hugo victor'],
   ['Colonia', 'calle colonia'],
+  ['Sarandí', 'peatonal sarandi'],
+  ['Pocitos', 'barrio pocitos'],
+  ['Punta Carretas', 'pta. carretas'],
+  ['21 de Setiembre', '21 de septiembre'],
 ])('%s is found by "%s"', async (name, query) => {
   expect(await labels([street(name), street('Other Road')], query)).toEqual([name]);
 });
@@ -67,6 +71,8 @@ describe('house numbers', () => {
   test.each([
     ['18 de julio 1234', '1234'],
     ['1234 18 de julio', '1234'],
+    ['18 de julio 1234 apto. 501', '1234'],
+    ['1234 18 de julio, Apt #4B', '1234'],
     ['18 de julio 18', '18'],
     ['74-90 18 de julio', '74-90'],
     ['18 de julio 13 к2 литЖ', '13 к2 литЖ'],
