@@ -102,6 +102,39 @@ describe('house numbers', () => {
   });
 });
 
+describe('corners', () => {
+  const doors = [
+    door('Colonia', '1000', 0),
+    door('Colonia', '1200', 0.3),
+    door('Colonia', '1400', 0.6),
+    door('Ejido', '5', 0.61),
+    door('Treinta y Tres', '7', 0.01),
+    door('Rambla', '9', 3),
+  ];
+
+  test.each([
+    ['colonia y ejido', 'Colonia & Ejido'],
+    ['Colonia esq. Eji', 'Colonia & Ejido'],
+    ['ejido & colonia, testville', 'Ejido & Colonia'],
+    ['treinta y tres y colonia', 'Treinta y Tres & Colonia'],
+    ['colonia y treinta y tres', 'Colonia & Treinta y Tres'],
+    ['treinta y tres', 'Treinta y Tres'],
+    ['colonia 1200 esq. ejido', '1200 Colonia'],
+    ['colonia y', 'Colonia'],
+  ])('"%s" finds %s', async (query, label) => {
+    expect(await labels(doors, query)).toEqual([label]);
+  });
+
+  test('a corner lies where its streets meet', async () => {
+    const [corner] = await search(doors, 'colonia y ejido');
+    expect(distanceKm(corner, at(0.6))).toBeLessThan(0.002);
+  });
+
+  test('streets that never meet give the first of them', async () => {
+    expect(await labels(doors, 'colonia y rambla')).toEqual(['Colonia']);
+  });
+});
+
 describe('namesakes', () => {
   const twoStreets = [
     street('Avenida Brasil'),

@@ -4,14 +4,19 @@ import { streetAddress, unpackHouses, type House } from '@domain/houses';
 import type { Spot } from '@domain/place';
 
 import type { Area } from '../areas';
+import { cornerOf, cornerReadings } from './corner';
 import type { Gazetteer, Term } from './gazetteer';
 import { locationIn, type Location } from './locations';
-import { matchOf, roughTest } from './match';
+import { matchOf, roughTest, type Match } from './match';
 import { wordsOf, type QueryWord } from './query';
 
 const MAX_RESULTS = 8;
 /** Only this many of an area's best matches have their house numbers looked up. */
 const MAX_MATCHES = 24;
+/** This many streets are tried for each half of a corner. */
+const MAX_CORNER_STREETS = 3;
+/** Enough for a corner whose two names both hold a joining word. */
+const MAX_CORNER_READINGS = 3;
 /** A number that the map lacks is answered with a house at most this many numbers away. */
 const NEARBY_NUMBERS = 50;
 
@@ -33,6 +38,7 @@ type Result = Pick<Spot, 'kind' | 'label' | 'lat' | 'lng'> & {
   /** The query has a house number, and this is not that house. */
   isGuess: boolean;
 };
+type Matched = { term: Term; match: Match; cost: number };
 type Ranked = Result & { area: Area; cost: number };
 
 function costOf(result: Point & Pick<Spot, 'kind'>, misfit: number, from: Point): number {
@@ -41,6 +47,10 @@ function costOf(result: Point & Pick<Spot, 'kind'>, misfit: number, from: Point)
 
 function bareNumber({ number }: House): string {
   return fold(number).replaceAll(' ', '');
+}
+
+function housesOf({ houses }: Term): House[] {
+  return houses ? unpackHouses(houses) : [];
 }
 
 function closestHouse(houses: House[], wanted: string): House | undefined {
@@ -54,7 +64,7 @@ function closestHouse(houses: House[], wanted: string): House | undefined {
 /** With a house number, a street gives that house, or else one close to it, or else itself. */
 function resultOf(term: Term, houseNumber: string | null, area: Area): Result {
   if (houseNumber === null) return { ...term, isGuess: false };
-  const house = closestHouse(term.houses ? unpackHouses(term.houses) : [], houseNumber);
+  const house = closestHouse(housesOf(term), houseNumber);
   if (!house) return { ...term, isGuess: true };
   return {
     ...house,
@@ -68,17 +78,61 @@ function cheapest<Item extends { cost: number }>(items: Item[], count: number): 
   return items.sort((one, other) => one.cost - other.cost).slice(0, count);
 }
 
-function searchArea({ area, terms }: Gazetteer, words: QueryWord[], from: Point): Ranked[] {
-  const matches = terms.filter(roughTest(words)).flatMap((term) => {
+function matchesAmong(terms: Term[], words: QueryWord[], from: Point): Matched[] {
+  return terms.filter(roughTest(words)).flatMap((term) => {
     const match = matchOf(words, term);
     if (!match || (match.houseNumber !== null && term.kind !== 'street')) return [];
     return { term, match, cost: costOf(term, match.misfit, from) };
   });
+}
+
+function searchArea({ area, terms }: Gazetteer, query: string, from: Point): Ranked[] {
+  const matches = matchesAmong(terms, wordsOf(query), from);
   return cheapest(matches, MAX_MATCHES).map(({ term, match }) => {
     const result = resultOf(term, match.houseNumber, area);
     const cost = costOf(result, match.misfit, from) + (result.isGuess ? GUESS_COST : 0);
     return { ...result, area, cost };
   });
+}
+
+function cornersIn(
+  { area, terms }: Gazetteer,
+  [first, second]: [string, string],
+  from: Point,
+): Ranked[] {
+  const streets = terms.filter(({ kind }) => kind === 'street');
+  const streetsNamed = (name: string): Matched[] => {
+    const matches = matchesAmong(streets, wordsOf(name), from);
+    return cheapest(
+      matches.filter(({ match }) => match.houseNumber === null),
+      MAX_CORNER_STREETS,
+    );
+  };
+
+  const crossStreets = streetsNamed(second);
+  return streetsNamed(first).flatMap((street) =>
+    crossStreets.flatMap((cross) => {
+      const point = cornerOf(housesOf(street.term), housesOf(cross.term));
+      if (!point || street.term === cross.term) return [];
+      const label = `${street.term.label} & ${cross.term.label}`;
+      const corner: Result = { ...point, kind: 'address', label, isGuess: false };
+      return {
+        ...corner,
+        area,
+        cost: costOf(corner, street.match.misfit + cross.match.misfit, from),
+      };
+    }),
+  );
+}
+
+/** "Colonia y Ejido" gives that corner, or else whatever the part before the "y" finds. */
+function searchCorner(gazetteer: Gazetteer, query: string, from: Point): Ranked[] {
+  const readings = cornerReadings(query).slice(0, MAX_CORNER_READINGS);
+  const corners = readings.flatMap((reading) => cornersIn(gazetteer, reading, from));
+  if (corners.length > 0) return corners;
+  return readings
+    .flatMap(([first]) => searchArea(gazetteer, first, from))
+    .map((result) => ({ ...result, cost: result.cost + GUESS_COST }));
 }
 
 function isSameSpot(one: Ranked, other: Ranked): boolean {
@@ -93,8 +147,10 @@ export function searchAreas(
   query: string,
   near: Point | null,
 ): Location[] {
-  const words = wordsOf(query);
-  const found = areas.flatMap((area) => searchArea(gazetteerOf(area), words, near ?? area.center));
+  const inEveryArea = (search: typeof searchArea): Ranked[] =>
+    areas.flatMap((area) => search(gazetteerOf(area), query, near ?? area.center));
+  const named = inEveryArea(searchArea);
+  const found = named.length > 0 ? named : inEveryArea(searchCorner);
 
   // A pasted address can go on to a state or a county, which no gazetteer holds.
   const parts = query.split(',');
