@@ -69,6 +69,11 @@ test('a credit in a legacy encoding is refused, not garbled', async () => {
   await expect(cardFrom(sheet)).rejects.toThrow('line 2: it is not UTF-8');
 });
 
+test('a credit too long for a card is refused', async () => {
+  const sheet = `id,photo_credit\nnode/1,${'x'.repeat(501)}`;
+  await expect(cardFrom(sheet)).rejects.toThrow('must be 500 characters or fewer');
+});
+
 test('every bad row is reported at once', async () => {
   await expect(cardFrom('id,rating\nnode/1,x\nnode/2,y')).rejects.toThrow(/line 2.*\n.*line 3/);
 });

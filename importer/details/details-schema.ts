@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+// A card has to fit in a deck's document, and within the Wishlist's rule.
+const CREDIT_LENGTH = 500;
 const RATING = 'must be a number from 1 to 5';
 // Also the end of a place's address on openstreetmap.org.
 const PROVIDER_ID = /^(?:https?:\S+\/)?([a-z]+)\s*[/ -]\s*(-?[a-z0-9][\w-]*)\/?(?:[#?]\S*)?$/;
@@ -42,7 +44,9 @@ export const detailsSchema = z
       .pipe(oneLine)
       .optional(),
     photos: z.string().optional(),
-    photo_credit: oneLine.optional(),
+    photo_credit: oneLine
+      .pipe(z.string().max(CREDIT_LENGTH, `must be ${CREDIT_LENGTH} characters or fewer`))
+      .optional(),
   })
   .refine((row) => !row.rating_count || row.rating !== undefined, {
     path: ['rating_count'],
