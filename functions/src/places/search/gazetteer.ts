@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { gazetteerEntrySchema, localityReachKm, type GazetteerEntry } from '@domain/area-format';
 import { fold } from '@domain/fold';
 import { distanceKm, type Point } from '@domain/geo';
+import { unpackHouses, type House } from '@domain/houses';
 
 import { countryOf, type Area } from '../areas';
 import type { Wording } from './match';
@@ -32,6 +33,10 @@ export function prepareGazetteer(json: unknown, area: Area): Gazetteer {
     terms: terms.filter(({ kind, name }) => kind !== 'town' || name !== areaName),
     localities: terms.filter(({ kind }) => kind in localityReachKm),
   };
+}
+
+export function housesOf({ houses }: Term): House[] {
+  return houses ? unpackHouses(houses) : [];
 }
 
 /** The neighbourhood or town with the best claim to a point: a city's outweighs a village's. */

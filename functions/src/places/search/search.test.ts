@@ -130,6 +130,12 @@ describe('corners', () => {
     expect(distanceKm(corner, at(0.6))).toBeLessThan(0.002);
   });
 
+  test('a street is found past namesakes that fit its name better', async () => {
+    const namesakes = ['Paso', 'Calle', 'Camino'].map((kind) => door(`${kind} Rivera`, '1', 0.2));
+    const elements = [...doors, ...namesakes, door('Avenida General Rivera', '2', 0.62)];
+    expect(await labels(elements, 'rivera y ejido')).toEqual(['Avenida General Rivera & Ejido']);
+  });
+
   test('streets that never meet give the first of them', async () => {
     expect(await labels(doors, 'colonia y rambla')).toEqual(['Colonia']);
   });

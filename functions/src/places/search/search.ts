@@ -1,11 +1,11 @@
 import { fold } from '@domain/fold';
 import { distanceKm, type Point } from '@domain/geo';
-import { streetAddress, unpackHouses, type House } from '@domain/houses';
+import { streetAddress, type House } from '@domain/houses';
 import type { Spot } from '@domain/place';
 
 import type { Area } from '../areas';
-import { cornerOf, cornerReadings } from './corner';
-import type { Gazetteer, Term } from './gazetteer';
+import { cornerReadings, cornersOf } from './corner';
+import { housesOf, type Gazetteer, type Term } from './gazetteer';
 import { locationIn, type Location } from './locations';
 import { matchOf, roughTest, type Match } from './match';
 import { wordsOf, type QueryWord } from './query';
@@ -13,10 +13,6 @@ import { wordsOf, type QueryWord } from './query';
 const MAX_RESULTS = 8;
 /** Only this many of an area's best matches have their house numbers looked up. */
 const MAX_MATCHES = 24;
-/** This many streets are tried for each half of a corner. */
-const MAX_CORNER_STREETS = 3;
-/** Enough for a corner whose two names both hold a joining word. */
-const MAX_CORNER_READINGS = 3;
 /** A number that the map lacks is answered with a house at most this many numbers away. */
 const NEARBY_NUMBERS = 50;
 
@@ -47,10 +43,6 @@ function costOf(result: Point & Pick<Spot, 'kind'>, misfit: number, from: Point)
 
 function bareNumber({ number }: House): string {
   return fold(number).replaceAll(' ', '');
-}
-
-function housesOf({ houses }: Term): House[] {
-  return houses ? unpackHouses(houses) : [];
 }
 
 function closestHouse(houses: House[], wanted: string): House | undefined {
@@ -95,44 +87,23 @@ function searchArea({ area, terms }: Gazetteer, query: string, from: Point): Ran
   });
 }
 
-function cornersIn(
-  { area, terms }: Gazetteer,
-  [first, second]: [string, string],
-  from: Point,
-): Ranked[] {
-  const streets = terms.filter(({ kind }) => kind === 'street');
-  const streetsNamed = (name: string): Matched[] => {
-    const matches = matchesAmong(streets, wordsOf(name), from);
-    return cheapest(
-      matches.filter(({ match }) => match.houseNumber === null),
-      MAX_CORNER_STREETS,
-    );
-  };
-
-  const crossStreets = streetsNamed(second);
-  return streetsNamed(first).flatMap((street) =>
-    crossStreets.flatMap((cross) => {
-      const point = cornerOf(housesOf(street.term), housesOf(cross.term));
-      if (!point || street.term === cross.term) return [];
-      const label = `${street.term.label} & ${cross.term.label}`;
-      const corner: Result = { ...point, kind: 'address', label, isGuess: false };
-      return {
-        ...corner,
-        area,
-        cost: costOf(corner, street.match.misfit + cross.match.misfit, from),
-      };
-    }),
-  );
-}
-
 /** "Colonia y Ejido" gives that corner, or else whatever the part before the "y" finds. */
 function searchCorner(gazetteer: Gazetteer, query: string, from: Point): Ranked[] {
-  const readings = cornerReadings(query).slice(0, MAX_CORNER_READINGS);
-  const corners = readings.flatMap((reading) => cornersIn(gazetteer, reading, from));
-  if (corners.length > 0) return corners;
-  return readings
-    .flatMap(([first]) => searchArea(gazetteer, first, from))
-    .map((result) => ({ ...result, cost: result.cost + GUESS_COST }));
+  const { area, terms } = gazetteer;
+  const streetsNamed = (name: string): Matched[] => {
+    const streets = matchesAmong(terms, wordsOf(name), from).filter(
+      ({ term, match }) => term.kind === 'street' && match.houseNumber === null,
+    );
+    return cheapest(streets, MAX_MATCHES);
+  };
+
+  const readings = cornerReadings(query);
+  const corners = readings.flatMap(([first, second]) =>
+    cornersOf(streetsNamed(first), streetsNamed(second)),
+  );
+  if (corners.length === 0)
+    return readings.flatMap(([first]) => searchArea(gazetteer, first, from));
+  return corners.map((corner) => ({ ...corner, kind: 'address', isGuess: false, area }));
 }
 
 function isSameSpot(one: Ranked, other: Ranked): boolean {
