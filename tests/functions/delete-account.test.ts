@@ -25,8 +25,6 @@ async function longTimeUser(mark) {
   await befriend(noor, maya);
   await askToBeFriends(noor, theo);
   await theo.call('answerFriendRequest', { userId: noor.userId, accept: false });
-  await block(theo, noor);
-  await block(noor, theo);
 
   await join(matched, noor);
   await allLike([noor, maya, theo], matched);
@@ -45,6 +43,8 @@ async function longTimeUser(mark) {
 
   await invite(maya, await newPlan(maya), noor);
   await newPlan(noor);
+  await block(theo, noor);
+  await block(noor, theo);
   return noor;
 }
 
