@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Reader } from '@/api/account';
 import { restoredUserId } from '@/api/auth';
 import type { Backend } from '@/api/backend';
@@ -5,7 +7,9 @@ import { readOnce } from '@/api/deadline';
 import { deleteNotice, noticesFeed } from '@/api/notices';
 import { listedPlansFeed } from '@/api/plans';
 import { profileFeed } from '@/api/profile';
+import { openSavedData } from '@/api/saved-data';
 import type { Services } from '@/device/services';
+import { sendStoredSwipes } from '@/swipes/stored-swipes';
 import type { Notice } from '@domain/notices';
 
 import { noticeWords } from './notice-words';
@@ -25,6 +29,8 @@ export async function deliverNotice(
 export async function catchUp(backend: Backend, services: Services): Promise<void> {
   const userId = await restoredUserId(backend);
   if (!userId) return;
+  await sendStoredSwipes(backend, await openSavedData(AsyncStorage, userId, console.warn));
+
   const reader = { backend, userId };
   const now = services.clock.now();
 

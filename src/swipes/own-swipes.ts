@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { limits } from '@domain/limits';
 import {
   applyOperations,
   operationSchema,
@@ -21,6 +22,10 @@ const UNSTAMPED = 0;
 
 export function swipesSoFar({ confirmed, pending }: OwnSwipes): Swipe[] {
   return applyOperations(confirmed, pending, UNSTAMPED).entries;
+}
+
+export function nextBatch(own: OwnSwipes | undefined): Operation[] {
+  return own?.pending.slice(0, limits.swipeBatchSize) ?? [];
 }
 
 export function withAcknowledged({ confirmed, pending }: OwnSwipes, batch: Operation[]): OwnSwipes {

@@ -4,12 +4,11 @@ import { reasonOf } from '@/api/failure';
 import type { SavedData } from '@/api/saved-data';
 import type { CallAnswer, CallInput } from '@domain/calls';
 import { SECOND } from '@domain/durations';
-import { limits } from '@domain/limits';
 import type { Operation, SwipeLog } from '@domain/swipes';
 
-import { ownSwipesSchema, withAcknowledged, withServerCopy, type OwnSwipes } from './own-swipes';
+import { nextBatch, withAcknowledged, withServerCopy, type OwnSwipes } from './own-swipes';
+import { readStoredSwipes, storageKey } from './stored-swipes';
 
-const KEY_START = 'swipe-queue/';
 const FIRST_RETRY = SECOND;
 const SLOWEST_RETRY = 30 * SECOND;
 
@@ -41,12 +40,12 @@ export type SwipeQueue = {
 };
 
 function loadPlans(saved: SavedData): Record<string, QueuedPlan> {
-  const plans: Record<string, QueuedPlan> = {};
-  for (const key of saved.keys().filter((candidate) => candidate.startsWith(KEY_START))) {
-    const own = saved.read(key, ownSwipesSchema);
-    if (own) plans[own.confirmed.planId] = { ...own, held: own.pending.length > 0 };
-  }
-  return plans;
+  return Object.fromEntries(
+    readStoredSwipes(saved).map((own) => [
+      own.confirmed.planId,
+      { ...own, held: own.pending.length > 0 },
+    ]),
+  );
 }
 
 /**
@@ -61,7 +60,7 @@ export function createSwipeQueue({
   onTooLate,
 }: Dependencies): SwipeQueue {
   const store = createStore(() => loadPlans(saved));
-  const neverSent = new WeakSet<Operation>();
+  let neverSent = new WeakSet<Operation>();
   const sending = new Set<string>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let paused = false;
@@ -69,13 +68,13 @@ export function createSwipeQueue({
   function keep(planId: string, { confirmed, pending }: OwnSwipes): void {
     const held = pending.length > 0 && store.getState()[planId]?.held === true;
     store.setState({ [planId]: { confirmed, pending, held } });
-    saved.write(KEY_START + planId, { confirmed, pending });
+    saved.write(storageKey(planId), { confirmed, pending });
   }
 
   function forget(planId: string): void {
     const others = Object.entries(store.getState()).filter(([id]) => id !== planId);
     store.setState(Object.fromEntries(others), true);
-    saved.remove(KEY_START + planId);
+    saved.remove(storageKey(planId));
   }
 
   async function attempt(
@@ -93,7 +92,7 @@ export function createSwipeQueue({
   }
 
   async function flush(planId: string, retryDelay = FIRST_RETRY): Promise<void> {
-    const batch = store.getState()[planId]?.pending.slice(0, limits.swipeBatchSize) ?? [];
+    const batch = nextBatch(store.getState()[planId]);
     if (paused || sending.has(planId) || batch.length === 0) return;
 
     clearTimeout(retryTimers.get(planId));
@@ -146,6 +145,8 @@ export function createSwipeQueue({
       keep(copy.planId, withServerCopy(store.getState()[copy.planId], copy)),
     resume: () => {
       paused = false;
+      // The background check may have sent them while the app was away.
+      neverSent = new WeakSet();
       for (const planId of Object.keys(store.getState())) void flush(planId);
     },
     pause: () => {

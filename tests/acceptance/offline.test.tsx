@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { catchUp } from '@/notifications/deliver';
+
 import { swipe } from '../support/plans';
 import { readSwipes } from '../support/reading';
 import { allText, see, seeNo, tap } from './support/hands';
@@ -118,4 +120,14 @@ test("a second phone resumes at the right card from the server's copy", async ()
   await openDeck(maya, plan);
 
   await see(cards[7].name);
+});
+
+test('the background check sends what a closed app left waiting', async () => {
+  const { phone, plan, maya, card } = await likeFirstCardOffline();
+  await phone.quit();
+  phone.network.mode = 'up';
+
+  await catchUp(maya.backend, phone);
+
+  expect(await readSwipes(maya, plan)).toMatchObject([{ placeId: card.id, liked: true }]);
 });
