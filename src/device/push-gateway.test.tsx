@@ -2,11 +2,24 @@ import * as Notifications from 'expo-notifications';
 
 import { pushGateway } from './push-gateway';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const match = { screen: 'match', planId: 'dinner' };
-const reminder = (id) => ({ id, at: 5000, title: 'Soon', body: '', opens: match });
+const FUTURE = Date.now() + 3_600_000;
+const reminder = (id, at = FUTURE) => ({ id, at, title: 'Soon', body: '', opens: match });
 
 let scheduled;
 
@@ -17,9 +30,10 @@ beforeEach(() => {
   Notifications.scheduleNotificationAsync.mockImplementation(async (request) =>
     scheduled.push(request),
   );
-  Notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
-    scheduled.splice(0),
-  );
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => scheduled);
+  Notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) => {
+    scheduled = scheduled.filter(({ identifier }) => identifier !== id);
+  });
 });
 
 function launchByTapping(data) {
@@ -53,7 +67,15 @@ test('of two overlapping changes to the reminders, the later stands', async () =
     pushGateway.setReminders([reminder('new')]),
   ]);
 
-  expect(scheduled).toMatchObject([{ identifier: 'new', trigger: { type: 'date', date: 5000 } }]);
+  expect(scheduled).toMatchObject([{ identifier: 'new', trigger: { type: 'date', date: FUTURE } }]);
+});
+
+test('a reminder whose alarm is running late is left to ring', async () => {
+  scheduled.push({ identifier: 'late' });
+
+  await pushGateway.setReminders([reminder('late', Date.now() - 60_000)]);
+
+  expect(scheduled).toEqual([{ identifier: 'late' }]);
 });
 
 test('the tap that launched the app is heard once, by the listener for its kind', () => {

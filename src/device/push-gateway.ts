@@ -54,8 +54,12 @@ async function schedule(
 }
 
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
-  await Notifications.cancelAllScheduledNotificationsAsync();
-  for (const reminder of reminders) {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const holds = reminders.some(({ id }) => id === identifier);
+    if (!holds) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  // One that is due has either shown or, as Android's alarms can, is running late. Both stay as they are.
+  for (const reminder of reminders.filter(({ at }) => at > Date.now())) {
     const type = Notifications.SchedulableTriggerInputTypes.DATE;
     await schedule(reminder, { type, date: reminder.at, channelId: CHANNEL_ID });
   }

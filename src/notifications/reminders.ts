@@ -9,7 +9,7 @@ import { wallTimeAt } from '@domain/zone';
 const NOTICE_PERIOD = 2 * HOUR;
 
 /**
- * Every reminder that should be scheduled now. Working them out afresh from the plans is what
+ * Every reminder that still holds. Working them out afresh from the plans is what
  * makes one follow a moved date, and go when its plan does.
  */
 export function remindersFor(
@@ -20,11 +20,11 @@ export function remindersFor(
 ): Reminder[] {
   if (!wantsToHear(profile, 'reminders')) return [];
   return plans.flatMap(({ id, title, area, scheduledAt, matchedPlace }) => {
-    if (!matchedPlace || scheduledAt === null || scheduledAt - NOTICE_PERIOD <= now) return [];
+    if (!matchedPlace || scheduledAt === null || scheduledAt <= now) return [];
     return {
-      id: `reminder-${id}`,
+      id: `reminder-${id}-${scheduledAt}`,
       at: scheduledAt - NOTICE_PERIOD,
-      title: `${matchedPlace.name} in 2 hours`,
+      title: `Coming up: ${matchedPlace.name}`,
       body: `${title} starts at ${clockWords(wallTimeAt(area.zone, scheduledAt), formats)}.`,
       opens: { screen: 'match', planId: id },
     };
