@@ -29,9 +29,9 @@ test("one person's data is not another's", async () => {
   expect((await open('may')).keys()).toEqual([]);
 });
 
-test('a write that arrives after erasing is dropped', async () => {
+test('a write that arrives after closing is dropped', async () => {
   const saved = await open('maya');
-  await saved.erase();
+  saved.close();
 
   saved.write('count', 7);
 

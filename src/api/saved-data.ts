@@ -4,6 +4,8 @@ import { z } from 'zod';
 /** Each stored value is `{ version, value }`. A new shape takes a new version and a migration. */
 const FORMAT_VERSION = 1;
 
+const PEOPLE = 'yeswhere/users/';
+
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), value: z.unknown() });
 
 export type KeyValueStorage = Pick<
@@ -18,8 +20,8 @@ export type SavedData = {
   read: <Value>(key: string, schema: z.ZodType<Value>) => Value | undefined;
   write: (key: string, value: unknown) => void;
   remove: (key: string) => void;
-  /** Deletes everything, and ignores any write still on its way. */
-  erase: () => Promise<void>;
+  /** Ignores any write still on its way, so that none outlives signing out. */
+  close: () => void;
 };
 
 function unwrap<Value>(text: string, schema: z.ZodType<Value>): Value | undefined {
@@ -30,19 +32,26 @@ function unwrap<Value>(text: string, schema: z.ZodType<Value>): Value | undefine
   }
 }
 
+async function keysUnder(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+/** Everyone's. */
+export async function eraseSavedData(storage: KeyValueStorage): Promise<void> {
+  await storage.multiRemove(await keysUnder(storage, PEOPLE));
+}
+
 export async function openSavedData(
   storage: KeyValueStorage,
   userId: string,
   onStorageError: (error: unknown) => void,
 ): Promise<SavedData> {
-  const prefix = `yeswhere/users/${userId}/`;
-  const storedKeys = async (): Promise<string[]> =>
-    (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const prefix = `${PEOPLE}${userId}/`;
   const texts = new Map<string, string>();
-  let erased = false;
+  let closed = false;
 
   try {
-    for (const [key, text] of await storage.multiGet(await storedKeys())) {
+    for (const [key, text] of await storage.multiGet(await keysUnder(storage, prefix))) {
       if (text !== null) texts.set(key.slice(prefix.length), text);
     }
   } catch (error) {
@@ -57,17 +66,15 @@ export async function openSavedData(
     },
     write: (key, value) => {
       const text = JSON.stringify({ version: FORMAT_VERSION, value });
-      if (erased || texts.get(key) === text) return;
+      if (closed || texts.get(key) === text) return;
       texts.set(key, text);
       storage.setItem(prefix + key, text).catch(onStorageError);
     },
     remove: (key) => {
       if (texts.delete(key)) storage.multiRemove([prefix + key]).catch(onStorageError);
     },
-    erase: async () => {
-      erased = true;
-      texts.clear();
-      await storage.multiRemove(await storedKeys());
+    close: () => {
+      closed = true;
     },
   };
 }

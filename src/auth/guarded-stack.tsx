@@ -30,6 +30,7 @@ export function GuardedStack(): ReactNode {
     <VisitorContext value={visitor}>
       <AccountContext value={'account' in visitor ? visitor.account : null}>
         <Stack screenOptions={{ headerShown: false }}>
+          {/* Nothing may stand above this group here, or a link into it would mount it twice. */}
           <Stack.Protected guard={stage === 'ready'}>
             <Stack.Screen name="(inside)" options={{ animation: 'fade' }} />
           </Stack.Protected>
@@ -38,8 +39,8 @@ export function GuardedStack(): ReactNode {
           </Stack.Protected>
           <Stack.Protected guard={stage === 'signed-out' || stage === 'connecting'}>
             <Stack.Screen name="sign-in" options={{ animation: 'fade' }} />
+            <Stack.Screen name="privacy" />
           </Stack.Protected>
-          <Stack.Screen name="privacy" />
         </Stack>
       </AccountContext>
     </VisitorContext>

@@ -1,14 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Account } from '@/api/account';
 import { endSession } from '@/api/auth';
+import { eraseSavedData } from '@/api/saved-data';
 import { hideToast, showError } from '@/components/toast';
 import { useServices } from '@/device/services';
 
 /** Touches nothing on the server. */
 export async function signOut({ backend, saved }: Account): Promise<void> {
-  await saved.erase();
+  saved.close();
   await endSession(backend);
   hideToast();
 }
@@ -21,6 +23,8 @@ export function useForgetWhenSignedOut(signedOut: boolean): void {
   useEffect(() => {
     if (!signedOut) return;
     queryClient.removeQueries();
-    Promise.all([push.setReminders([]), push.dismissAll()]).catch(showError);
+    Promise.all([eraseSavedData(AsyncStorage), push.setReminders([]), push.dismissAll()]).catch(
+      showError,
+    );
   }, [signedOut, push, queryClient]);
 }

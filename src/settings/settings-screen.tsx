@@ -63,7 +63,7 @@ export function SettingsScreen(): ReactNode {
             icon="lock"
             title="Privacy"
             trailing={<Chevron />}
-            onPress={() => router.navigate('/privacy')}
+            onPress={() => router.navigate('/settings/privacy')}
           />
           <ListRow
             icon="map"

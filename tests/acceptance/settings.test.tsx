@@ -150,3 +150,16 @@ test('an unexpected error shows the recovery screen, and Try again recovers', as
 
   await see('Join with code');
 });
+
+test('an account deleted while this phone was off is erased from it at the next launch', async () => {
+  const { phone, maya } = await openCard(null);
+  await phone.quit();
+  await maya.call('deleteAccount', {});
+
+  await phone.launch();
+
+  await see('Continue with Google');
+  await eventually(async () =>
+    expect(String(await AsyncStorage.getAllKeys())).not.toContain(maya.userId),
+  );
+});
