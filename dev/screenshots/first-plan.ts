@@ -1,6 +1,6 @@
 // Maya and Theo go from their first launch to a match, each through the screens alone.
 import { testLogins } from '../test-logins';
-import type { Phone } from './phone';
+import type { Phone } from '../browser/phone';
 
 export async function firstRun(maya: Phone): Promise<void> {
   await maya.shoot('sign-in', 'Continue with Google');

@@ -6,7 +6,7 @@ import { TOWN_CENTER } from '../demo-town/port-alder';
 import type { Client } from '../emulators/client';
 import { join, newPlan, swipe } from '../emulators/planning';
 import { passUntil } from './first-plan';
-import type { Phone } from './phone';
+import type { Phone } from '../browser/phone';
 
 export type Cast = { maya: Client; jun: Client; priya: Client };
 

@@ -1,5 +1,11 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useNavigation, useRoute } from 'expo-router';
+import {
+  StackActions,
+  usePreventRemove,
+  type NavigationAction,
+  type NavigationProp,
+  type ParamListBase,
+} from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
 import { AppText } from './app-text';
@@ -7,6 +13,7 @@ import { Button } from './button';
 import { Sheet } from './sheet';
 
 type Props = {
+  /** False while saving, so that the form can leave when it has saved. */
   unsaved: boolean;
   /** While this is given, going back runs it and stays on the screen. */
   onStepBack?: () => void;
@@ -15,15 +22,20 @@ type Props = {
 // The top bar and Android's button send the first. The edge swipe on iOS sends the second.
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
-/** Asks before going back throws away what was entered. */
+/** Asks before leaving throws away what was entered. */
 export function DiscardGuard({ unsaved, onStepBack }: Props): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const { key } = useRoute();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const stay = (): void => setHeldAction(null);
 
-  usePreventRemove(unsaved || onStepBack !== undefined, ({ data: { action } }) => {
-    if (!BACK_ACTIONS.includes(action.type)) navigation.dispatch(action);
-    else if (onStepBack) onStepBack();
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    const { index, routes } = navigation.getState();
+    const screensAbove = index - routes.findIndex((other) => other.key === key);
+
+    // A jump to Plans from a screen above the form stops at the form.
+    if (screensAbove > 0) navigation.dispatch(StackActions.pop(screensAbove));
+    else if (onStepBack && BACK_ACTIONS.includes(action.type)) onStepBack();
     else setHeldAction(action);
   });
 

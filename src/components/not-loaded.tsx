@@ -38,7 +38,8 @@ export function NotLoaded({ what, failed, retry }: Props): ReactNode {
   }
   return (
     <ActivityIndicator
-      aria-label={`Loading ${what}`}
+      accessible
+      accessibilityLabel={`Loading ${what}`}
       color={colors.brand}
       size="large"
       style={styles.spinner}

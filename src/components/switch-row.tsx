@@ -21,7 +21,7 @@ export function SwitchRow({ title, detail, on, disabled, onChange }: Props): Rea
       detail={detail}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={on}
           disabled={disabled}
           onValueChange={onChange}

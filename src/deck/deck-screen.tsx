@@ -1,11 +1,12 @@
 import { router, useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { NotLoaded } from '@/components/not-loaded';
 import { Page } from '@/components/page';
 import { TopBar } from '@/components/top-bar';
 import { useWasRevealed } from '@/plans/match/reveals';
 import { useDeck } from '@/plans/plan-data';
+import { useShowPlan } from '@/plans/use-show-plan';
 import type { PlanProps } from '@/plans/with-plan';
 import { useSwipeQueue } from '@/swipes/swipe-queue-provider';
 import { useOwnSwipes } from '@/swipes/use-own-swipes';
@@ -23,12 +24,15 @@ export function DeckScreen({ plan }: PlanProps): ReactNode {
 function EndedDeck({ plan }: PlanProps): ReactNode {
   const isNews = !useWasRevealed(plan.id) && plan.status === 'matched';
   const focused = useIsFocused();
+  const showPlan = useShowPlan(plan.id);
 
-  useEffect(() => {
-    if (!focused) return;
+  const giveWay = useEffectEvent(() => {
     if (isNews) router.replace(`/plans/${plan.id}/match`);
-    else router.dismissTo(`/plans/${plan.id}`);
-  }, [focused, isNews, plan.id]);
+    else showPlan();
+  });
+  useEffect(() => {
+    if (focused) giveWay();
+  }, [focused]);
   return null;
 }
 
@@ -37,6 +41,7 @@ function OpenDeck({ plan }: PlanProps): ReactNode {
   const deck = useDeck(plan.id);
   const swipes = useOwnSwipes(plan.id);
   const [lookingAgain, setLookingAgain] = useState(false);
+  const [lastLookedAt, setLastLookedAt] = useState<string | null>(null);
 
   if (!deck.data || !swipes.data) {
     return (
@@ -65,7 +70,10 @@ function OpenDeck({ plan }: PlanProps): ReactNode {
         plan={plan}
         deck={deck.data}
         swipes={swipes.data}
-        onDone={() => setLookingAgain(false)}
+        onDone={(placeId) => {
+          setLastLookedAt(placeId);
+          setLookingAgain(false);
+        }}
       />
     );
   }
@@ -74,6 +82,7 @@ function OpenDeck({ plan }: PlanProps): ReactNode {
       plan={plan}
       deck={deck.data}
       swipes={swipes.data}
+      lastLookedAt={lastLookedAt}
       onLookAgain={() => setLookingAgain(true)}
     />
   );

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import type { IconName } from '@/components/icon';
 import { Page } from '@/components/page';
 import { RoundButton } from '@/components/round-button';
+import { showToast } from '@/components/toast';
 import { TopBar } from '@/components/top-bar';
 import { useAnnouncement } from '@/components/use-announcement';
 import { counted } from '@/components/wording';
@@ -46,16 +47,28 @@ function outlook(plan: Plan, userId: string): { icon: IconName; title: string; d
   };
 }
 
-type Props = PlanProps & { deck: Place[]; swipes: Swipe[]; onLookAgain: () => void };
+/** A second look overwrites in place, so after one the list's end is no longer the last swipe. */
+function lastSwipe(swipes: Swipe[], lastLookedAt: string | null): Swipe | undefined {
+  const lookedAgain = swipes.filter((swipe) => swipe.secondLook);
+  if (lastLookedAt === null && lookedAgain.length === 0) return swipes.at(-1);
+  return lookedAgain.find((swipe) => swipe.placeId === lastLookedAt && swipe.liked);
+}
 
-export function FinishedDeck({ plan, deck, swipes, onLookAgain }: Props): ReactNode {
+type Props = PlanProps & {
+  deck: Place[];
+  swipes: Swipe[];
+  /** The place that a second look just ended on. */
+  lastLookedAt: string | null;
+  onLookAgain: () => void;
+};
+
+export function FinishedDeck({ plan, deck, swipes, lastLookedAt, onLookAgain }: Props): ReactNode {
   const { userId } = useAccount();
   const queue = useSwipeQueue();
   const words = outlook(plan, userId);
   const noMatch = finishedWithoutMatch(plan);
   const hasPasses = swipes.some((swipe) => !swipe.liked);
-  // After a second look, the deck's last card is no longer the last thing swiped.
-  const undoable = swipes.some((swipe) => swipe.secondLook) ? undefined : swipes.at(-1);
+  const undoable = lastSwipe(swipes, lastLookedAt);
   useAnnouncement(words.title);
 
   const undoButton = undoable && (
@@ -64,7 +77,10 @@ export function FinishedDeck({ plan, deck, swipes, onLookAgain }: Props): ReactN
       icon="rotate-ccw"
       color="secondary"
       feeling="choice"
-      onPress={() => queue.add(plan.id, undoable.placeId, 'undo')}
+      onPress={() => {
+        queue.add(plan.id, undoable.placeId, 'undo');
+        if (undoable.secondLook) showToast('Your last like is a pass again.');
+      }}
     />
   );
 

@@ -26,10 +26,15 @@ export function MovingCard({ slot, onSwipe, children }: Props): ReactNode {
   const restingTravel = RESTS_AT[slot] * width;
   const restingScale = slot === 'behind' ? BEHIND_SCALE : 1;
   const travel = useSharedValue(restingTravel);
+  // A button can swipe the card during a drag, and the cancelled drag must not bring it back.
+  const home = useSharedValue(restingTravel);
   const scale = useSharedValue(restingScale);
   const onTop = slot === 'top';
 
-  useEffect(() => travel.set(withSpring(restingTravel, SETTLE)), [travel, restingTravel]);
+  useEffect(() => {
+    home.set(restingTravel);
+    travel.set(withSpring(restingTravel, SETTLE));
+  }, [home, travel, restingTravel]);
   useEffect(() => scale.set(withSpring(restingScale, SETTLE)), [scale, restingScale]);
 
   const drag = Gesture.Pan()
@@ -39,9 +44,8 @@ export function MovingCard({ slot, onSwipe, children }: Props): ReactNode {
     .onUpdate((event) => travel.set(event.translationX))
     .onEnd((event, completed) => {
       const verdict = completed ? verdictOf(event.translationX, event.velocityX, width) : null;
-      travel.set(
-        withSpring(RESTS_AT[verdict ?? 'top'] * width, { ...SETTLE, velocity: event.velocityX }),
-      );
+      const goal = verdict ? RESTS_AT[verdict] * width : home.get();
+      travel.set(withSpring(goal, { ...SETTLE, velocity: event.velocityX }));
       if (verdict) scheduleOnRN(onSwipe, verdict);
     });
 

@@ -8,7 +8,7 @@ import type { Operation, Swipe } from '@domain/swipes';
 import { CardTable } from './card-table';
 import { roundOf, type Answer } from './round';
 
-type Props = PlanProps & { deck: Place[]; swipes: Swipe[]; onDone: () => void };
+type Props = PlanProps & { deck: Place[]; swipes: Swipe[]; onDone: (lastPlaceId: string) => void };
 
 /** Deals the passes again. Each answer overwrites its pass, so the progress that others see stays. */
 export function SecondLook({ plan, deck, swipes, onDone }: Props): ReactNode {
@@ -28,7 +28,7 @@ export function SecondLook({ plan, deck, swipes, onDone }: Props): ReactNode {
     const others = answers.filter((answer) => answer.placeId !== place.id);
     if (action === 'undo') setAnswers(others);
     else if (next) setAnswers([...others, { placeId: place.id, liked: action === 'like' }]);
-    else onDone();
+    else onDone(place.id);
   }
 
   return top && <CardTable plan={plan} title="Second look" round={round} top={top} onAct={act} />;

@@ -32,7 +32,8 @@ export function useOpenAwaitedDestination(): void {
     if (!destination) return;
     useAwaited.setState({ destination: null });
     // The tabs are at the bottom of the stack already, and must not be opened a second time.
-    if (destination.screen === 'friends' && router.canDismiss()) router.dismissAll();
-    router.navigate(hrefOf(destination));
+    if (destination.screen === 'friends' && router.canDismiss())
+      router.dismissTo(hrefOf(destination));
+    else router.navigate(hrefOf(destination));
   }, [destination]);
 }

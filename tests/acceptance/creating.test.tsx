@@ -4,7 +4,7 @@ import { distanceKm } from '@domain/geo';
 
 import { fixedPosition } from '../../dev/stand-ins/position';
 import { newPerson } from '../support/people';
-import { MONTEVIDEO } from '../support/plans';
+import { MONTEVIDEO, planWith } from '../support/plans';
 import { plansOf, readDeck } from '../support/reading';
 import { see, tap, type } from './support/hands';
 import { reachRadiusStep, reachTitleStep, reachTypesStep } from './support/journeys';
@@ -184,4 +184,26 @@ test('Back from a new lobby skips the form', async () => {
   await tap('Back');
 
   expect(phone.path()).toBe('/');
+});
+
+test('joining a plan from a link keeps the form that was open beneath it', async () => {
+  const { plan } = await planWith(1);
+  const phone = await openApp(await newPerson('Theo'));
+  await reachRadiusStep();
+  await phone.followLink(`yeswhere://join/${plan.code}`);
+  await tap('Join');
+  await see('Start swiping');
+
+  await tap('Back');
+
+  await see('3 of 5');
+});
+
+test("a friend's link asks before it closes a started form", async () => {
+  const phone = await openApp(await newPerson('Maya'));
+  await reachRadiusStep();
+
+  await phone.followLink('yeswhere://friend/ABCD2345');
+
+  await see('Leave without saving?');
 });

@@ -5,7 +5,7 @@ import { eventually } from '../support/eventually';
 import { allLike, readPlan, swipe } from '../support/plans';
 import { revealsOf } from '../support/reading';
 import { firstSentTo, sentTo } from '../support/sends';
-import { allText, openTab, see, tap } from './support/hands';
+import { allText, openTab, see, tap, type } from './support/hands';
 import { openCard } from './support/journeys';
 import { openApp, openLobby, wipeStorage } from './support/phone';
 import { expectStored, fridayAt, matchedPlan, OSTERIA, tomorrowAt, townPlan } from './support/town';
@@ -157,4 +157,31 @@ test('View plan opens a view that cannot be edited', async () => {
 
   await see('Leave plan');
   expect(allText()).not.toContain('Edit title and time');
+});
+
+test('a match over the privacy screen closes back to it', async () => {
+  const { plan, maya, members } = await townPlan(2);
+  const phone = await openApp(maya, { link: '/settings' });
+  await tap('Privacy');
+  await allLike(members, plan);
+
+  await tap('Close');
+
+  expect(phone.path()).toBe('/settings/privacy');
+});
+
+test("viewing one plan's match keeps another plan's unsaved title", async () => {
+  const { plan: edited, maya } = await townPlan(1);
+  const other = await townPlan(1);
+  await maya.call('joinPlan', { code: other.plan.code });
+  await openLobby(maya, edited);
+  await tap('Plan options');
+  await tap('Edit title and time');
+  await type('Title', 'Half typed');
+  await allLike([maya, other.maya], other.plan);
+
+  await tap('View plan');
+  await tap('Back');
+
+  expect(await see('Title')).toHaveDisplayValue('Half typed');
 });

@@ -157,3 +157,19 @@ describe('the reminder two hours before a match', () => {
     await expectRemindersAt(phone, []);
   });
 });
+
+test('a match that could not load from its notification is still revealed later', async () => {
+  const { plan, maya, theo } = await townPlan(2);
+  await allLike([theo], plan);
+  const phone = await openApp(theo, allowed());
+  await see('Friday dinner');
+  await phone.goOffline();
+  await allLike([maya], plan);
+  act(() => phone.push.tap({ opens: { screen: 'match', planId: plan.id } }));
+  await see('No connection');
+  await tap('Back');
+
+  phone.goOnline();
+
+  await see("It's a match");
+});

@@ -178,6 +178,17 @@ describe('a second look', () => {
     });
   });
 
+  test('can take back a like on its last card', async () => {
+    const { plan, maya } = await finishedWithoutMatch();
+    await tap('Look again at my passes');
+    for (const answer of ['Pass', 'Pass', 'Like']) await tap(answer);
+    await expectStored(maya, plan, [{}, {}, { liked: true }]);
+
+    await tap('Undo');
+
+    await expectStored(maya, plan, [{}, {}, { liked: false }]);
+  });
+
   test('restores the pass on undo', async () => {
     const { plan, maya } = await finishedWithoutMatch();
     await tap('Look again at my passes');

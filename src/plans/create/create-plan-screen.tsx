@@ -90,7 +90,7 @@ export function CreatePlanScreen(): ReactNode {
         <Content control={control} />
       </Page>
       <DiscardGuard
-        unsaved={formState.isDirty}
+        unsaved={formState.isDirty && !creating.isPending}
         onStepBack={index > 0 ? () => goToStep(index - 1) : undefined}
       />
     </>

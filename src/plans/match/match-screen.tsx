@@ -18,12 +18,14 @@ import type { Place } from '@domain/place';
 
 import { useIsOrganizer, useMatchedPlace, useRoster } from '../plan-data';
 import { whenWords } from '../plan-words';
+import { useShowPlan } from '../use-show-plan';
 import { ZoneRemark } from '../when/zone-remark';
 import { PlanNotLoaded, type PlanProps } from '../with-plan';
 import { Confetti } from './confetti';
 import { MatchActions } from './match-actions';
 import { agreementWords } from './match-words';
 import { MatchedCard } from './matched-card';
+import { useRecordReveal } from './reveals';
 
 export function MatchScreen({ plan }: PlanProps): ReactNode {
   // A tapped notification can get here before the phone's copy of the plan has heard of the match.
@@ -38,6 +40,8 @@ function Celebration({ plan, place }: PlanProps & { place: Place }): ReactNode {
   const { data: members } = useRoster(plan);
   const canMoveTime = useIsOrganizer(plan) && plan.listedUntil > now;
   const hasTime = plan.scheduledAt !== null;
+  const showPlan = useShowPlan(plan.id);
+  useRecordReveal(plan.id);
   useAnnouncement(`It's a match: ${place.name}`);
 
   const headline = (
@@ -60,12 +64,7 @@ function Celebration({ plan, place }: PlanProps & { place: Place }): ReactNode {
           <>
             <MatchActions plan={plan} place={place} ground="celebration" />
             <Row>
-              <Button
-                grow
-                kind="bare"
-                label="View plan"
-                onPress={() => router.dismissTo(`/plans/${plan.id}`)}
-              />
+              <Button grow kind="bare" label="View plan" onPress={showPlan} />
               {canMoveTime && (
                 <Button
                   grow

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { z } from 'zod';
 
 import { useAccount } from '@/api/account';
@@ -30,22 +30,22 @@ export function useRevealMatches(): void {
       markRevealSeen(account, planId);
   });
 
-  const next = unseen.find((planId) => !shown.includes(planId));
+  // Someone who backs out before the match has loaded is left in peace until the next launch.
+  const opened = useRef(new Set<string>());
+
   useEffect(() => {
+    const next = unseen.find((planId) => !shown.includes(planId) && !opened.current.has(planId));
+    if (!next || !inForeground) return;
     // A plan's own deck hears of the match sooner, and gives way to it by itself.
-    const busy = pathname.endsWith('/match') || isDeckOf(next, pathname);
-    if (next && inForeground && !busy) router.navigate(`/plans/${next}/match`);
-  }, [next, inForeground, pathname]);
+    if (pathname.endsWith('/match') || pathname === `/plans/${next}/deck`) return;
+    opened.current.add(next);
+    router.navigate(`/plans/${next}/match`);
+  }, [unseen, shown, inForeground, pathname]);
 }
 
-function isDeckOf(planId: string | undefined, pathname: string): boolean {
-  return planId !== undefined && pathname === `/plans/${planId}/deck`;
-}
-
-/** For the Match route, however it was reached. */
-export function useRecordReveal(): void {
+/** For the Match screen, however it was reached. */
+export function useRecordReveal(planId: string): void {
   const account = useAccount();
-  const planId = idSchema.safeParse(useLocalSearchParams().planId).data;
   const inForeground = useIsInForeground();
   const [shown = [], setShown] = useSavedValue(SHOWN_KEY, shownSchema);
 
@@ -57,7 +57,7 @@ export function useRecordReveal(): void {
   });
 
   useEffect(() => {
-    if (planId && inForeground) record(planId);
+    if (inForeground) record(planId);
   }, [planId, inForeground]);
 }
 
