@@ -27,7 +27,10 @@ const phone = (platform) => ({
     '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@firebase/firestore/))',
     '/node_modules/@react-native/babel-preset/',
   ],
-  setupFilesAfterEnv: ['<rootDir>/tests/acceptance/support/native-modules.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/acceptance/support/native-modules.ts',
+    '<rootDir>/tests/acceptance/support/transport.ts',
+  ],
 });
 
 // Published only as ES modules, which Jest cannot load as they are.

@@ -86,7 +86,7 @@ test('a screen reader can like a card', async () => {
 
 test.each([
   [1, { activityTypes: ['dessert'], radiusKm: 0.5 }],
-  [2, { activityTypes: ['bar'], radiusKm: 0.5 }],
+  [2, { activityTypes: ['dessert', 'cafe'], radiusKm: 0.5 }],
   [60, { activityTypes: ['restaurant', 'bar', 'cafe', 'outdoor', 'arts'], radiusKm: 25 }],
 ])('a deck of %i swipes to its end', async (size, choices) => {
   const { plan, maya } = await deckInHand(choices);

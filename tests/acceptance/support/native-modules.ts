@@ -1,9 +1,7 @@
 // Stands in for native code that jest-expo leaves out. None of the app's own modules is mocked.
 import 'react-native-gesture-handler/jestSetup';
 
-import { Agent } from 'node:http';
 import { Linking } from 'react-native';
-import XMLHttpRequest from 'xhr2';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -29,17 +27,6 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(),
 }));
-
-// The phone's build of Firestore talks through this.
-globalThis.XMLHttpRequest = class extends XMLHttpRequest {
-  // The emulator closes connections that Node's default agent would go on to reuse.
-  nodejsHttpAgent = new Agent({ keepAlive: false });
-
-  send(body) {
-    // xhr2 warns about the empty body that Firestore gives each GET.
-    super.send(body || undefined);
-  }
-};
 
 // Android's dialogs stay open until a test answers for them.
 for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {

@@ -18,6 +18,7 @@ import { fixedPosition } from '../../../dev/stand-ins/position';
 import { recordingGateway } from '../../../dev/stand-ins/push-gateway';
 import { idTokenFor } from '../../../dev/test-logins';
 import { see } from './hands';
+import { startHeartbeat } from './heartbeat';
 import { networkOf } from './network';
 import { currentPath, followLink, Routes, setLaunchLink } from './routes';
 import { clockIn, TOWN_ZONE } from './town';
@@ -26,8 +27,9 @@ let running = null;
 
 async function quit() {
   if (!running) return;
-  const { app, backend } = running;
+  const { app, backend, stopHeartbeat } = running;
   running = null;
+  stopHeartbeat();
   app.unmount();
   await disconnect(backend);
 }
@@ -86,7 +88,7 @@ export function newPhone(login, ownServices = {}) {
         <Routes />
       </Providers>,
     );
-    running = { backend, app };
+    running = { backend, app, stopHeartbeat: startHeartbeat(backend) };
   }
 
   return {
