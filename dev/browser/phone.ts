@@ -4,10 +4,11 @@ import type { TestLogin } from '../test-logins';
 
 export const SCREENSHOTS_FOLDER = 'screenshots';
 
-const TALL = { width: 390, height: 844 };
-const SMALL = { width: 320, height: 568 };
+// The insets are where a status bar and a home bar would be.
+const TALL = { size: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL = { size: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 // Long enough for a spring, a fade or a photo to come to rest.
-const SETTLING_TIME = 450;
+const SETTLING_TIME = 300;
 
 /** One person's browser tab, dressed as a phone. */
 export type Phone = {
@@ -29,7 +30,7 @@ export async function openPhone(
 ): Promise<Phone> {
   // New York is three hours ahead of the demo town, so the notes about zones show.
   const context = await browser.newContext({
-    viewport: TALL,
+    viewport: TALL.size,
     deviceScaleFactor: 2,
     locale: 'en-US',
     timezoneId: 'America/New_York',
@@ -44,6 +45,13 @@ export async function openPhone(
   });
   // The first visit waits for the whole bundle to build.
   await page.goto(address, { timeout: 600_000 });
+
+  const devTools = await context.newCDPSession(page);
+
+  async function settle(): Promise<void> {
+    await page.evaluate('new Promise(requestAnimationFrame)');
+    await page.waitForTimeout(SETTLING_TIME);
+  }
 
   const inFront = (locator: Locator): Locator => locator.filter({ visible: true }).last();
   const see: Phone['see'] = (text) => inFront(page.getByText(text)).waitFor();
@@ -63,13 +71,14 @@ export async function openPhone(
       await see(onceShowing);
       shotCount += 1;
       const file = `${String(shotCount).padStart(2, '0')}-${name}.png`;
-      for (const size of [SMALL, TALL]) {
+      for (const { size, insets } of [SMALL, TALL]) {
         await page.setViewportSize(size);
+        await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+        await settle();
         await inFront(page.getByText(onceShowing)).scrollIntoViewIfNeeded();
         for (const colorScheme of ['dark', 'light'] as const) {
           await page.emulateMedia({ colorScheme });
-          await page.evaluate('new Promise(requestAnimationFrame)');
-          await page.waitForTimeout(SETTLING_TIME);
+          await settle();
           await page.screenshot({
             path: `${SCREENSHOTS_FOLDER}/${size.width}x${size.height}-${colorScheme}/${file}`,
           });

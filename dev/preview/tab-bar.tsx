@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/icon';
 import type { TabBarProps } from '@/device/tab-bar';
@@ -16,6 +17,7 @@ const tabs = [
 
 export function BrowserTabBar({ friendRequests }: TabBarProps): ReactNode {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
@@ -26,7 +28,7 @@ export function BrowserTabBar({ friendRequests }: TabBarProps): ReactNode {
         tabBarLabelStyle: textStyles.tab,
         tabBarBadgeStyle: { backgroundColor: colors.harm, color: colors.card },
         tabBarStyle: {
-          height: sizes.control + space.sm,
+          height: sizes.control + space.sm + insets.bottom,
           paddingTop: space.xs,
           backgroundColor: colors.card,
           borderTopColor: colors.quiet,

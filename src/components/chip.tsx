@@ -48,7 +48,7 @@ const useLook = defineLook((colors) => ({
     flexGrow: 1,
     minHeight: sizes.control,
     paddingLeft: space.sm,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
   },
   chosen: { backgroundColor: colors.brand },
 }));

@@ -90,7 +90,9 @@ export function CardTable({ plan, title, round, top, onAct }: Props): ReactNode 
               onPress={() => act(top, 'like')}
             />
           </Row>
-          <DeckFootnote planId={plan.id} />
+          <TextScaleCap value={DECK_SCALE}>
+            <DeckFootnote planId={plan.id} />
+          </TextScaleCap>
         </>
       }
     >

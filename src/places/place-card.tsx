@@ -26,7 +26,7 @@ type Props = PlaceProps & {
 
 /** Everything needed to say yes or no. It fills its parent. */
 export function PlaceCard({ place, viewpoint, heart, onOpen, spokenActions }: Props): ReactNode {
-  const { short } = useRoom();
+  const { short, cramped } = useRoom();
   const features = dotted(...featureWords(place));
 
   return (
@@ -54,7 +54,7 @@ export function PlaceCard({ place, viewpoint, heart, onOpen, spokenActions }: Pr
           </Row>
           <PlaceFacts place={place} viewpoint={viewpoint} />
           <HoursLine place={place} viewpoint={viewpoint} />
-          {features ? (
+          {features && !cramped ? (
             <AppText variant="detail" color="secondary" numberOfLines={short ? 1 : 2}>
               {features}
             </AppText>

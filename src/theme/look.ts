@@ -22,10 +22,11 @@ export function defineLook<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 /** Large text takes up room just as a small phone lacks it, so both count. */
-export function useRoom(): { short: boolean; narrow: boolean } {
+export function useRoom(): { short: boolean; cramped: boolean; narrow: boolean } {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     short: height / fontScale < sizes.shortScreen,
+    cramped: height / fontScale < sizes.crampedScreen,
     narrow: width / fontScale < sizes.narrowScreen,
   };
 }

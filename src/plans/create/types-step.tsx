@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   halfRow: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch' },
   ownWidth: { flexGrow: 1 },
   picture: {
-    width: faceSizes.md,
-    height: faceSizes.md,
+    width: faceSizes.sm,
+    height: faceSizes.sm,
     borderRadius: corners.round,
     overflow: 'hidden',
   },
