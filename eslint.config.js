@@ -4,14 +4,27 @@ const globals = require('globals');
 const tseslint = require('typescript-eslint');
 
 const tests = ['tests/**', '**/*.test.{ts,tsx}'];
-const subjects = ['auth', 'deck', 'friends', 'notifications', 'plans', 'settings', 'wishlist'];
 
-// Imports run down this list and never back up.
-const appLayers = [['app'], subjects, ['places'], ['api'], ['components'], ['device'], ['theme']];
-const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
+// Imports run down this list of the folders in src/, and never back up.
+const appLayers = [
+  'app',
+  'settings',
+  'deck',
+  'plans',
+  'friends',
+  'wishlist',
+  'notifications',
+  'swipes',
+  'auth',
+  'places',
+  'api',
+  'components',
+  'device',
+  'theme',
+].map((folder) => `./src/${folder}`);
 const upwardImports = appLayers.slice(1).map((layer, above) => ({
-  target: inSrc(layer),
-  from: inSrc(appLayers.slice(0, above + 1).flat()),
+  target: layer,
+  from: appLayers.slice(0, above + 1),
 }));
 
 const forbiddenImports = [

@@ -25,7 +25,7 @@ export type Opening = z.infer<typeof openingSchema>;
 export const weekHoursSchema = z.array(openingSchema);
 export type WeekHours = Opening[];
 
-export type HoursStatus =
+type HoursStatus =
   | { state: 'unknown' }
   | { state: 'always-open' }
   | { state: 'open'; minutesToClose: number }

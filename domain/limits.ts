@@ -19,7 +19,7 @@ export const limits = {
   daysBeforeAskingAgain: 30,
 } as const;
 
-export type Rate = { count: number; window: number };
+type Rate = { count: number; window: number };
 
 /** How often one person may do each thing. Reminders are counted for each plan. */
 export const rates = {

@@ -25,7 +25,7 @@ export function wallTimeAt(zone: Zone, instant: number): WallTime {
   return utcAsWallTime(instant + offsetAt(zone, instant));
 }
 
-export type ResolvedTime = { instant: number; clockChange: 'skipped' | 'repeated' | null };
+type ResolvedTime = { instant: number; clockChange: 'skipped' | 'repeated' | null };
 
 /** A time that the clocks skip moves forward with them. One that they repeat means the first. */
 export function resolveWallTime(zone: Zone, wallTime: WallTime): ResolvedTime {

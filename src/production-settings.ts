@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import type { FirebaseSettings } from './api/connect';
 
-export type ProductionSettings = {
+type ProductionSettings = {
   firebase: FirebaseSettings;
   googleClientId: string;
   contactEmail: string;

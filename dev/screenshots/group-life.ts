@@ -8,7 +8,7 @@ import { join, newPlan, swipe } from '../emulators/planning';
 import { passUntil } from './first-plan';
 import type { Phone } from '../browser/phone';
 
-export type Cast = { maya: Client; jun: Client; priya: Client };
+type Cast = { maya: Client; jun: Client; priya: Client };
 
 const inTown = { center: TOWN_CENTER, locationLabel: 'Old Harbour' };
 

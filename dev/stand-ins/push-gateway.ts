@@ -2,7 +2,7 @@ import { tapListeners, type Destination, type Message, type Reminder } from '@/d
 import type { Permission } from '@/device/permission';
 import type { PushGateway } from '@/device/push-gateway';
 
-export type RecordingGateway = PushGateway & {
+type RecordingGateway = PushGateway & {
   record: { permission: Permission; shown: Message[]; reminders: Reminder[] };
   /** A tap before anyone listens is kept, as the one that launches a real app is. */
   tap: (message: Message) => void;

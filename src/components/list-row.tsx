@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
+import { useRoom } from '@/theme/look';
 import { sizes, space } from '@/theme/measures';
 
 import { AppText } from './app-text';
@@ -30,10 +31,12 @@ export function ListRow({
   onPress,
   ...tappable
 }: Props): ReactNode {
+  const { cramped } = useRoom();
+  const row = [styles.row, cramped && styles.wrapping];
   const content = (
     <>
       {icon ? <Icon name={icon} color={color ?? 'brand'} /> : leading}
-      <Column fill>
+      <Column fill style={cramped && styles.roomyWords}>
         <AppText variant="label" color={color}>
           {title}
         </AppText>
@@ -47,9 +50,9 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={row}>{content}</View>;
   return (
-    <Tappable onPress={onPress} style={styles.row} {...tappable}>
+    <Tappable onPress={onPress} style={row} {...tappable}>
       {content}
     </Tappable>
   );
@@ -68,4 +71,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.md,
   },
+  // With very large text, a wide trailing control drops below the words rather than squeeze them.
+  wrapping: { flexWrap: 'wrap' },
+  roomyWords: { minWidth: '55%' },
 });

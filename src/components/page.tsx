@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 're
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from '@/theme/colors';
-import { useColors } from '@/theme/look';
+import { useColors, useRoom } from '@/theme/look';
 import { space } from '@/theme/measures';
 import { CONTROL_SCALE } from '@/theme/typography';
 
@@ -50,12 +50,14 @@ export function PageFrame({
   );
 }
 
-/** A screen whose content scrolls. */
-export function Page({ children, ...frame }: Props): ReactNode {
+/** A screen whose content scrolls. With very large text, the footer scrolls too and leaves it room. */
+export function Page({ children, footer, ...frame }: Props): ReactNode {
+  const { cramped } = useRoom();
   return (
-    <PageFrame {...frame}>
+    <PageFrame {...frame} footer={!cramped && footer}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}
+        {cramped && footer}
       </ScrollView>
     </PageFrame>
   );

@@ -8,7 +8,7 @@ import { shortClockWords, weekdayWords } from './time-words';
 /** The moment that hours are judged at, on the place's clock: a plan's time, or else now. */
 export type Visit = { at: WallTime; planned: boolean };
 
-export type HoursWords = { mood: Mood; headline: string; detail?: string };
+type HoursWords = { mood: Mood; headline: string; detail?: string };
 
 const CLOSING_SOON_MINUTES = 60;
 

@@ -7,7 +7,7 @@ import type { Place } from '@domain/place';
 
 const CARDS_AHEAD = 4;
 
-export type Photo = { uri: string; blurhash: string | undefined };
+type Photo = { uri: string; blurhash: string | undefined };
 
 function photosOf(place: Place, backend: Backend): Photo[] {
   return place.photoUrls.map((path, index) => ({

@@ -24,7 +24,7 @@ export const sizes = {
   figure: 200,
   /** Below this height, screens drop what is only nice to have. */
   shortScreen: 640,
-  /** Only very large text brings a screen below this, and the deck then keeps to essentials. */
+  /** Only very large text brings a screen below this. Rows then wrap, and footers scroll. */
   crampedScreen: 500,
   /** Below this width, buttons that share a row lose their icons or stack. */
   narrowScreen: 360,

@@ -28,11 +28,12 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+const LARGEST_SCALE = 2;
 const LARGEST_FONT_SIZE = 40;
 
-/** The system's text size enlarges small text most, since headings are large already. */
+/** The system's text size can double small text. Headings are large already, and grow less. */
 export function largestScale(variant: TextVariant): number {
-  return LARGEST_FONT_SIZE / textStyles[variant].fontSize;
+  return Math.min(LARGEST_SCALE, LARGEST_FONT_SIZE / textStyles[variant].fontSize);
 }
 
 /** The cap for buttons and bars, which stay on screen while the page scrolls. */

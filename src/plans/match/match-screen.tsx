@@ -63,7 +63,7 @@ function Celebration({ plan, place }: PlanProps & { place: Place }): ReactNode {
         footer={
           <>
             <MatchActions plan={plan} place={place} ground="celebration" />
-            <Row>
+            <Row wrap>
               <Button grow kind="bare" label="View plan" onPress={showPlan} />
               {canMoveTime && (
                 <Button

@@ -1,6 +1,6 @@
 import { plusDays, weekdayOf, withClock, type WallTime } from '@domain/wall-time';
 
-export type QuickPick = { label: string; wallTime: WallTime };
+type QuickPick = { label: string; wallTime: WallTime };
 
 const EVENING = '19:30';
 const BRUNCH = '11:00';
