@@ -1,10 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '@/api/account';
 import { invitesFeed } from '@/api/friends';
-import { deckFeed, membersFeed } from '@/api/plans';
-import { useFeed, type Live } from '@/api/use-feed';
+import { deckFeed, membersFeed, planFeed } from '@/api/plans';
+import { useFeed, useListener, type Live } from '@/api/use-feed';
+import { useSavedValue } from '@/api/use-saved-value';
 import type { PlanInvite } from '@domain/friends';
 import type { Place } from '@domain/place';
 import type { Member, Plan } from '@domain/plan';
@@ -16,6 +17,22 @@ export function useListedPlans(): Live<Plan[]> {
   const plans = use(ListedPlansContext);
   if (!plans) throw new Error('This screen belongs inside <ListedPlansContext>.');
   return plans;
+}
+
+/** `null` once it is gone. A listed plan comes from the list's listener, and is not read twice. */
+export function usePlan(planId: string): Live<Plan | null> {
+  const feed = planFeed(useAccount(), planId);
+  const listed = useListedPlans().data?.find(({ id }) => id === planId);
+  const [kept, keep] = useSavedValue(feed.key, feed.schema);
+  const listening = useListener(feed, keep, !listed);
+
+  // When the plan drops off the list, its last state stays until its own listener has answered.
+  const remember = useEffectEvent(keep);
+  useEffect(() => {
+    if (listed) remember(listed);
+  }, [listed]);
+
+  return { data: listed ?? kept, ...listening };
 }
 
 export function useDeck(planId: string, enabled = true): Live<Place[]> {

@@ -2,11 +2,9 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { useAccount } from '@/api/account';
 import { reasonOf, type FailureReason } from '@/api/failure';
-import { planFeed } from '@/api/plans';
 import { useLookup } from '@/api/use-call';
-import { useFeed, type Listening } from '@/api/use-feed';
+import type { Listening } from '@/api/use-feed';
 import { DeadEnd } from '@/components/dead-end';
 import { NotLoaded } from '@/components/not-loaded';
 import { Page } from '@/components/page';
@@ -14,7 +12,7 @@ import { TopBar } from '@/components/top-bar';
 import { idSchema } from '@domain/fields';
 import type { Plan } from '@domain/plan';
 
-import { useListedPlans } from './plan-data';
+import { usePlan } from './plan-data';
 
 export type PlanProps = { plan: Plan };
 
@@ -31,10 +29,7 @@ export function WithPlan({ screen }: Props): ReactNode {
 }
 
 function LoadedPlan({ planId, screen: PlanScreen }: Props & { planId: string }): ReactNode {
-  const listed = useListedPlans().data?.find(({ id }) => id === planId);
-  const own = useFeed(planFeed(useAccount(), planId));
-  // The list is kept fresh all the time, and this plan's own copy only while it is open.
-  const plan = own.data === null ? null : (listed ?? own.data);
+  const { data: plan, ...listening } = usePlan(planId);
   const leaving =
     useIsMutating({ mutationKey: ['leavePlan'] }) + useIsMutating({ mutationKey: ['deletePlan'] }) >
     0;
@@ -47,7 +42,7 @@ function LoadedPlan({ planId, screen: PlanScreen }: Props & { planId: string }):
 
   if (plan) return <PlanScreen plan={plan} />;
   if (plan === null && !leftByChoice) return <PlanGone code={lastCode} />;
-  return <PlanNotLoaded {...own} />;
+  return <PlanNotLoaded {...listening} />;
 }
 
 export function PlanNotLoaded({ failed, retry }: Listening): ReactNode {
