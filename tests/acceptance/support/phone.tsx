@@ -18,7 +18,7 @@ import { fixedPosition } from '../../../dev/stand-ins/position';
 import { recordingGateway } from '../../../dev/stand-ins/push-gateway';
 import { idTokenFor } from '../../../dev/test-logins';
 import { see } from './hands';
-import { startHeartbeat } from './heartbeat';
+import { finishStoppingListeners, startHeartbeat } from './emulator-habits';
 import { networkOf } from './network';
 import { currentPath, followLink, Routes, setLaunchLink } from './routes';
 import { clockIn, TOWN_ZONE } from './town';
@@ -31,6 +31,7 @@ async function quit() {
   running = null;
   stopHeartbeat();
   app.unmount();
+  await finishStoppingListeners(backend);
   await disconnect(backend);
 }
 
