@@ -81,7 +81,7 @@ export function ProfileForm({ header, intro, initial, submitLabel, save }: Props
           />
         </RowsPanel>
       )}
-      <DiscardGuard unsaved={name.fieldState.isDirty && !saving.isPending} />
+      <DiscardGuard unsaved={name.fieldState.isDirty} saving={saving.isPending} />
     </Page>
   );
 }

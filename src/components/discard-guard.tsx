@@ -13,8 +13,9 @@ import { Button } from './button';
 import { Sheet } from './sheet';
 
 type Props = {
-  /** False while saving, so that the form can leave when it has saved. */
   unsaved: boolean;
+  /** Lets the form move on by itself when it has saved. */
+  saving: boolean;
   /** While this is given, going back runs it and stays on the screen. */
   onStepBack?: () => void;
 };
@@ -23,7 +24,7 @@ type Props = {
 const BACK_ACTIONS = ['GO_BACK', 'POP'];
 
 /** Asks before leaving throws away what was entered. */
-export function DiscardGuard({ unsaved, onStepBack }: Props): ReactNode {
+export function DiscardGuard({ unsaved, saving, onStepBack }: Props): ReactNode {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const { key } = useRoute();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
@@ -32,10 +33,12 @@ export function DiscardGuard({ unsaved, onStepBack }: Props): ReactNode {
   usePreventRemove(unsaved, ({ data: { action } }) => {
     const { index, routes } = navigation.getState();
     const screensAbove = index - routes.findIndex((other) => other.key === key);
+    const goingBack = BACK_ACTIONS.includes(action.type);
 
     // A jump to Plans from a screen above the form stops at the form.
     if (screensAbove > 0) navigation.dispatch(StackActions.pop(screensAbove));
-    else if (onStepBack && BACK_ACTIONS.includes(action.type)) onStepBack();
+    else if (goingBack && onStepBack) onStepBack();
+    else if (!goingBack && saving) navigation.dispatch(action);
     else setHeldAction(action);
   });
 

@@ -3,6 +3,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { distanceKm } from '@domain/geo';
 
 import { fixedPosition } from '../../dev/stand-ins/position';
+import { eventually } from '../support/eventually';
 import { newPerson } from '../support/people';
 import { MONTEVIDEO, planWith } from '../support/plans';
 import { plansOf, readDeck } from '../support/reading';
@@ -206,4 +207,16 @@ test("a friend's link asks before it closes a started form", async () => {
   await phone.followLink('yeswhere://friend/ABCD2345');
 
   await see('Leave without saving?');
+});
+
+test('Back during a slow save keeps the form', async () => {
+  const phone = await openApp(await newPerson('Maya'));
+  await reachTitleStep();
+  phone.network.mode = 'stalled';
+  await tap('Create plan');
+  await eventually(async () => expect(await see('Create plan')).toBeBusy());
+
+  await tap('Back');
+
+  await see('4 of 5');
 });

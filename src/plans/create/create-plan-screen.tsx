@@ -90,7 +90,8 @@ export function CreatePlanScreen(): ReactNode {
         <Content control={control} />
       </Page>
       <DiscardGuard
-        unsaved={formState.isDirty && !creating.isPending}
+        unsaved={formState.isDirty}
+        saving={creating.isPending}
         onStepBack={index > 0 ? () => goToStep(index - 1) : undefined}
       />
     </>

@@ -73,7 +73,7 @@ export function EditPlanScreen({ plan }: PlanProps): ReactNode {
           onChange={time.field.onChange}
         />
       </Section>
-      <DiscardGuard unsaved={formState.isDirty && !update.isPending} />
+      <DiscardGuard unsaved={formState.isDirty} saving={update.isPending} />
     </Page>
   );
 }

@@ -1,8 +1,7 @@
 // Two habits of the Firestore emulator, which the real service does not share.
 import { doc, getDocFromServer } from 'firebase/firestore';
 
-// No rule allows this read, so the emulator answers it and keeps nothing.
-const roundTrip = (db) => getDocFromServer(doc(db, 'nowhere/nothing')).catch(() => undefined);
+const read = (db, path) => getDocFromServer(doc(db, path)).catch(() => undefined);
 
 /**
  * When a rule cuts one listener off, the emulator now and then leaves out the "all up to date"
@@ -10,13 +9,13 @@ const roundTrip = (db) => getDocFromServer(doc(db, 'nowhere/nothing')).catch(() 
  */
 export function startHeartbeat({ auth, db }) {
   const timer = setInterval(() => {
-    if (auth.currentUser) getDocFromServer(doc(db, 'places/heartbeat')).catch(() => undefined);
+    if (auth.currentUser) read(db, 'places/heartbeat');
   }, 3000);
   return () => clearInterval(timer);
 }
 
 /**
  * The emulator goes on serving the listeners of a closed connection, and each one slows every
- * later write. This waits until it has heard that they stopped.
+ * later write. A refused read waits until it has heard them stop, and adds none of its own.
  */
-export const finishStoppingListeners = ({ db }) => roundTrip(db);
+export const finishStoppingListeners = ({ db }) => read(db, 'nowhere/nothing');
