@@ -78,14 +78,14 @@ export async function swipeToMatch(maya: Phone, theo: Phone): Promise<void> {
   await passUntil(maya, 'Osteria Marea');
   await maya.shoot('deck-full-card', 'Osteria Marea');
   await maya.tap(/^Osteria Marea/);
-  await maya.shoot('place-details', 'Opening hours');
+  await maya.shoot('place-details', 'Details');
   await maya.shoot('place-hours', 'Sunday');
   await maya.tap('Back');
 
   await maya.page.mouse.move(90, 200);
   await maya.page.mouse.down();
   await maya.page.mouse.move(210, 200, { steps: 8 });
-  await maya.shoot('deck-dragging', 'Osteria Marea');
+  await maya.shoot('deck-dragging', 'Harbour dinner');
   await maya.page.mouse.move(300, 200, { steps: 4 });
   await maya.page.mouse.up();
 

@@ -121,7 +121,7 @@ export async function lookAround(phone: Phone): Promise<void> {
   await phone.shoot('settings-profile', 'Display name');
   await phone.tap('Back');
   await phone.tap('Privacy');
-  await phone.shoot('privacy', 'Your swipes');
+  await phone.shoot('privacy', 'never shown to anyone');
   await phone.tap('Back');
   await phone.tap('Data credits');
   await phone.shoot('credits', 'Montevideo');

@@ -57,7 +57,7 @@ export function TypesStep({ control }: StepProps): ReactNode {
 
 const styles = StyleSheet.create({
   halfRow: { flexBasis: '40%', flexGrow: 1, alignSelf: 'stretch' },
-  ownWidth: { flexGrow: 1 },
+  ownWidth: { flexGrow: 1, maxWidth: '100%' },
   picture: {
     width: faceSizes.sm,
     height: faceSizes.sm,
