@@ -21,3 +21,8 @@ export function lineOfText(maxLength: number, whenEmpty: string): z.ZodString {
       `Use ${maxLength} characters or fewer.`,
     );
 }
+
+/** Cuts text that nobody typed to a field's length, counted as `lineOfText` counts it. */
+export function clipped(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}

@@ -5,6 +5,8 @@ import { idSchema, instantSchema, lineOfText } from './fields';
 import { limits } from './limits';
 import { areaInfoSchema, artworkSubjectSchema, placeSchema } from './place';
 import { personSchema } from './profile';
+import type { WallTime } from './wall-time';
+import { wallTimeAt } from './zone';
 
 export const planTitleSchema = lineOfText(limits.planTitleLength, 'Give the plan a title.');
 export const radiusSchema = z.number().min(limits.radiusKm.min).max(limits.radiusKm.max);
@@ -82,7 +84,18 @@ export type Deck = z.infer<typeof deckSchema>;
 export const revealSchema = z.object({ planId: idSchema, seen: z.boolean() });
 export type Reveal = z.infer<typeof revealSchema>;
 
+export type Timed = Pick<Plan, 'scheduledAt' | 'area'>;
+
+/** The plan's time on the clock where the plan is. */
+export function wallTimeOf({ scheduledAt, area }: Timed): WallTime | null {
+  return scheduledAt === null ? null : wallTimeAt(area.zone, scheduledAt);
+}
+
 type Standing = Pick<Plan, 'status' | 'memberIds' | 'finishedIds' | 'waitFor'>;
+
+export function othersStillSwiping({ memberIds, finishedIds }: Standing, userId: string): string[] {
+  return memberIds.filter((id) => id !== userId && !finishedIds.includes(id));
+}
 
 export function finishedWithoutMatch(plan: Standing): boolean {
   return (

@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { OfflineBanner } from '@/components/callout';
 import { showError } from '@/components/toast';
 import { TabTitle } from '@/components/top-bar';
+import { clipped } from '@domain/fields';
 import { limits } from '@domain/limits';
 
 import { ProfileForm } from './profile-form';
@@ -14,7 +15,7 @@ import { signOut } from './sign-out';
 
 function firstNameOf(fullName: string | null): string {
   const [first = ''] = (fullName ?? '').trim().split(/\s+/);
-  return Array.from(first).slice(0, limits.displayNameLength).join('');
+  return clipped(first, limits.displayNameLength);
 }
 
 export function ProfileSetupScreen(): ReactNode {

@@ -3,7 +3,7 @@ import { useNow } from '@/device/use-now';
 import { usePosition } from '@/device/use-position';
 import { distanceKm, type Point } from '@domain/geo';
 import type { AreaInfo } from '@domain/place';
-import type { Plan } from '@domain/plan';
+import { wallTimeOf, type Plan } from '@domain/plan';
 import { wallTimeAt } from '@domain/zone';
 
 import type { Viewpoint } from './place-words';
@@ -32,8 +32,7 @@ function originFor(plan: Plan, position: Point | null): Point {
 /** Looks at a place at the plan's time, while that lies ahead. */
 export function usePlanViewpoint(plan: Plan): Viewpoint {
   const here = useViewpoint(plan.area);
-  const plannedFor =
-    plan.scheduledAt === null ? null : wallTimeAt(plan.area.zone, plan.scheduledAt);
+  const plannedFor = wallTimeOf(plan);
   return {
     ...here,
     visit:

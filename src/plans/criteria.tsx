@@ -7,9 +7,9 @@ import { dotted } from '@/components/wording';
 import { useFormats } from '@/device/use-formats';
 import { useNow } from '@/device/use-now';
 import { categoryNames } from '@domain/categories';
-import type { Plan } from '@domain/plan';
+import type { Plan, Timed } from '@domain/plan';
 
-import { radiusWords, whenWords, type Timed } from './plan-words';
+import { radiusWords, whenWords } from './plan-words';
 import { useZoneNote } from './when/zone-remark';
 
 type FactProps = { icon: IconName; text: string; note?: string | null };

@@ -4,16 +4,9 @@ import { distanceWords } from '@/places/distance-words';
 import { briefMomentWords, dateWords, momentWords } from '@/places/time-words';
 import { codeLink } from '@domain/codes';
 import { DAY, HOUR, MINUTE } from '@domain/durations';
-import type { Plan } from '@domain/plan';
+import { othersStillSwiping, wallTimeOf, type Plan, type Timed } from '@domain/plan';
 import { daysBetween, type WallTime } from '@domain/wall-time';
 import { wallTimeAt } from '@domain/zone';
-
-export type Timed = Pick<Plan, 'scheduledAt' | 'area'>;
-
-/** The plan's time on the clock where the plan is. */
-export function wallTimeOf({ scheduledAt, area }: Timed): WallTime | null {
-  return scheduledAt === null ? null : wallTimeAt(area.zone, scheduledAt);
-}
 
 export function timeHasPassed({ scheduledAt }: Timed, now: number): boolean {
   return scheduledAt !== null && scheduledAt <= now;
@@ -56,7 +49,7 @@ export function invitationMessage({ title, code }: Pick<Plan, 'title' | 'code'>)
 }
 
 /** The others who are still swiping, and those the plan is waiting for to join. */
-export function waitingOnCount({ memberIds, finishedIds, waitFor }: Plan, userId: string): number {
-  const swiping = memberIds.filter((id) => id !== userId && !finishedIds.includes(id));
-  return swiping.length + Math.max(0, waitFor - memberIds.length);
+export function waitingOnCount(plan: Plan, userId: string): number {
+  const yetToJoin = Math.max(0, plan.waitFor - plan.memberIds.length);
+  return othersStillSwiping(plan, userId).length + yetToJoin;
 }

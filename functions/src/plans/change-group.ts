@@ -1,10 +1,10 @@
 import { limits } from '@domain/limits';
+import { othersStillSwiping } from '@domain/plan';
 
 import { callable, type Callable } from '../callable';
 import type { Context } from '../context';
 import { transact } from '../database';
 import { refusal } from '../refusal';
-import { without } from '../without';
 import { readAsOrganizer, requireOpen } from './access';
 import { leave, regroup } from './regroup';
 
@@ -31,7 +31,7 @@ export function goOnWithout({ now }: Context): Callable {
     transact(async (tx) => {
       const plan = await readAsOrganizer(tx, planId, caller.id);
       requireOpen(plan);
-      const stillSwiping = without(plan.memberIds, [caller.id, ...plan.finishedIds]);
+      const stillSwiping = othersStillSwiping(plan, caller.id);
       const removedIds = stillSwiping.filter((id) => userIds.includes(id));
       await regroup(tx, plan, { removedIds, waitFor: limits.members.min }, now());
       return null;

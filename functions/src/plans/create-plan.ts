@@ -1,6 +1,7 @@
 import type { DeckChoices } from '@domain/calls';
 import type { Point } from '@domain/geo';
 import { limits } from '@domain/limits';
+import { wallTimeOf } from '@domain/plan';
 
 import { requireProfile } from '../accounts/require-profile';
 import { callable, WITH_PLACES, type Callable } from '../callable';
@@ -10,7 +11,7 @@ import { fingerprint } from '../fingerprint';
 import type { BuiltDeck, Catalog } from '../places/catalog';
 import { refusal } from '../refusal';
 import { openPlan } from './open-plan';
-import { requireInstant, wallTimeOf } from './schedule';
+import { requireInstant } from './schedule';
 
 async function geocode(catalog: Catalog, label: string): Promise<Point> {
   const [best] = await catalog.search(label, null);

@@ -1,7 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 
 import type { Place } from '@domain/place';
-import { finishedWithoutMatch, type Plan } from '@domain/plan';
+import { finishedWithoutMatch, wallTimeOf, type Plan } from '@domain/plan';
 
 import type { Context } from '../context';
 import { collections, deleteAll, docs, read, transact } from '../database';
@@ -11,7 +11,6 @@ import { aboutPlan } from '../notifications/payload-parts';
 import type { Trigger } from '../trigger';
 import { readDeck } from './access';
 import { announce } from './announce';
-import { wallTimeOf } from './schedule';
 
 /** Copies the matched place onto the plan, and gives each member a reveal. */
 function prepareReveals(planId: string): Promise<Place | undefined> {

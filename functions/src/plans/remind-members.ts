@@ -1,3 +1,5 @@
+import { othersStillSwiping } from '@domain/plan';
+
 import { requireProfile } from '../accounts/require-profile';
 import { requireAllowance } from '../allowance';
 import { callable, type Callable } from '../callable';
@@ -5,7 +7,6 @@ import type { Context } from '../context';
 import { transact } from '../database';
 import { notify } from '../notifications/notify';
 import { aboutPlan, fromPerson } from '../notifications/payload-parts';
-import { without } from '../without';
 import { readAsMember, requireOpen } from './access';
 
 export function remindMembers({ push, now }: Context): Callable {
@@ -20,7 +21,7 @@ export function remindMembers({ push, now }: Context): Callable {
         now: now(),
       });
 
-      const stillSwiping = without(plan.memberIds, [caller.id, ...plan.finishedIds]);
+      const stillSwiping = othersStillSwiping(plan, caller.id);
       if (stillSwiping.length > 0) allowance.spend();
       return { plan, sender, stillSwiping };
     });

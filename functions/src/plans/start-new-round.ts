@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { limits } from '@domain/limits';
-import { finishedWithoutMatch, type Plan } from '@domain/plan';
+import { finishedWithoutMatch, wallTimeOf, type Plan } from '@domain/plan';
 import type { Person } from '@domain/profile';
 
 import { requireProfile } from '../accounts/require-profile';
@@ -15,7 +15,6 @@ import { readAsMember, readDeck } from './access';
 import { notifyInvited, storeInvites, type Invitation } from './invites';
 import { admit } from './membership';
 import { openPlan } from './open-plan';
-import { wallTimeOf } from './schedule';
 
 type Round = {
   /** The plan that it is started from, which gives the settings and the people. */

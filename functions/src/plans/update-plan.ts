@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { hoursStatusAt } from '@domain/hours';
 import type { Place } from '@domain/place';
-import type { Plan } from '@domain/plan';
+import { wallTimeOf, type Plan } from '@domain/plan';
 import type { WallTime } from '@domain/wall-time';
 import { wallTimeAt } from '@domain/zone';
 
@@ -13,7 +13,7 @@ import { docs, transact, updateExisting } from '../database';
 import { zoneFrom } from '../places/zone-offsets';
 import { refusal } from '../refusal';
 import { readAsOrganizer, readDeck, requireOpen } from './access';
-import { listMatchUntil, requireInstant, wallTimeOf } from './schedule';
+import { listMatchUntil, requireInstant } from './schedule';
 
 type Move = {
   changes: Pick<Plan, 'area' | 'scheduledAt' | 'listedUntil' | 'matchedPlace'>;

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { useAction, type Action } from '@/api/use-call';
 import { useFormats } from '@/device/use-formats';
+import { clipped } from '@domain/fields';
 import { limits } from '@domain/limits';
 
 import { defaultTitle } from '../plan-words';
@@ -27,7 +28,7 @@ export function useSaveDraft(): { save: (draft: Draft) => void; creating: Action
       ...choices,
       requestId,
       title: draft.title ?? defaultTitle(draft.scheduledFor, formats),
-      locationLabel: Array.from(draft.spot.label).slice(0, limits.locationLabelLength).join(''),
+      locationLabel: clipped(draft.spot.label, limits.locationLabelLength),
     });
   }
 

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { CalloutProps } from '@/components/callout';
 import type { Formats } from '@/device/formats';
 import type { CallInput } from '@domain/calls';
-import { planTitleSchema, type Plan } from '@domain/plan';
+import { planTitleSchema, wallTimeOf, type Plan } from '@domain/plan';
 import { wallTimeSchema } from '@domain/wall-time';
 
-import { defaultTitle, wallTimeOf } from '../plan-words';
+import { defaultTitle } from '../plan-words';
 import { timeProblem } from '../when/time-notes';
 
 const fields = z.object({

@@ -4,11 +4,9 @@ import { mapsLink } from '@/places/links';
 import { fixedMomentWords } from '@/places/time-words';
 import { HOUR, MINUTE } from '@domain/durations';
 import type { Place } from '@domain/place';
-import type { Plan } from '@domain/plan';
+import { wallTimeOf, type Plan } from '@domain/plan';
 import { wallTimeAsUtc } from '@domain/wall-time';
 import { wallTimeAt, type Zone } from '@domain/zone';
-
-import { wallTimeOf } from '../plan-words';
 
 const EVENT_LENGTH = 2 * HOUR;
 
